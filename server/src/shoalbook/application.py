@@ -1,0 +1,18 @@
+"""Joins the routes, the middleware and a context into an ASGI application."""
+
+import anyio
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from shoalbook.api import create_api
+from shoalbook.context import AppContext
+from shoalbook.database import POOL_SIZE
+
+
+def create_application(context: AppContext) -> FastAPI:
+    app = create_api()
+    app.state.context = context
+    app.state.connection_semaphore = anyio.Semaphore(POOL_SIZE)
+    app.add_middleware(GZipMiddleware, compresslevel=3)
+    app.mount("/socket.io", context.realtime.asgi_app)
+    return app

@@ -1,0 +1,63 @@
+"""Session tokens: issue and verification."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from shoalbook.auth.models import AuthSession
+from shoalbook.clock import get_current_time
+from shoalbook.errors import ApiError
+from shoalbook.users.models import User
+
+SESSION_LIFETIME = timedelta(days=90)
+TOKEN_ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True)
+class Caller:
+    user: User
+    session_id: UUID
+
+
+class UnauthorizedError(ApiError):
+    def __init__(self, code: str, message: str) -> None:
+        super().__init__(401, code, message, {"WWW-Authenticate": "Bearer"})
+
+
+def encode_token(auth_session: AuthSession, *, secret_key: str) -> str:
+    claims = {
+        "sub": str(auth_session.user_id),
+        "sid": str(auth_session.id),
+        "exp": auth_session.expires_at,
+    }
+    return jwt.encode(claims, secret_key, TOKEN_ALGORITHM)
+
+
+def create_session_token(session: Session, *, user_id: UUID, secret_key: str) -> str:
+    auth_session = AuthSession(user_id=user_id, expires_at=get_current_time() + SESSION_LIFETIME)
+    session.add(auth_session)
+    session.flush()
+    return encode_token(auth_session, secret_key=secret_key)
+
+
+def authenticate_token(session: Session, *, token: str, secret_key: str) -> Caller:
+    """Read only: a write here would tie an anonymous report to its sender's transaction."""
+    try:
+        claims = jwt.decode(token, secret_key, [TOKEN_ALGORITHM])
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("invalid_token", "The token is expired or invalid") from error
+    row = session.execute(
+        select(User, AuthSession.id)
+        .outerjoin(AuthSession, AuthSession.id == UUID(claims["sid"]))
+        .where(User.id == UUID(claims["sub"]), User.deletion_requested_at.is_(None))
+    ).one_or_none()
+    if row is None:
+        raise UnauthorizedError("account_deleted", "The token's account was deleted")
+    user, session_id = row
+    if session_id is None:
+        raise UnauthorizedError("invalid_token", "The token's session was revoked")
+    return Caller(user=user, session_id=session_id)

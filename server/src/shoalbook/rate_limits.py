@@ -1,0 +1,30 @@
+"""Moving-window counters that know their subjects only as keyed hashes."""
+
+import hmac
+import math
+import time
+
+from limits import RateLimitItem
+from limits.storage import storage_from_string
+from limits.strategies import MovingWindowRateLimiter
+
+from shoalbook.errors import ApiError
+
+
+class RateLimiter:
+    def __init__(self, *, storage_url: str, secret_key: str) -> None:
+        storage = storage_from_string(storage_url, wrap_exceptions=True)
+        self._limiter = MovingWindowRateLimiter(storage)
+        self._secret_key = secret_key.encode()
+
+    def count_request(
+        self, limit: RateLimitItem, *, scope: str, subject: str, error_code: str = "rate_limited"
+    ) -> None:
+        """Count one request of `subject` in `scope`, or raise 429 when `limit` is reached."""
+        key = hmac.new(self._secret_key, f"{scope}:{subject}".encode(), "sha256").hexdigest()
+        if self._limiter.hit(limit, key):
+            return
+        reset_time = self._limiter.get_window_stats(limit, key).reset_time
+        retry_seconds = max(1, math.ceil(reset_time - time.time()))
+        message = f"The limit of {limit} for {scope} is reached"
+        raise ApiError(429, error_code, message, {"Retry-After": str(retry_seconds)})
