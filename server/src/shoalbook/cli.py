@@ -1,6 +1,7 @@
 """Operator commands."""
 
 import json
+from pathlib import Path
 from typing import Annotated
 
 import typer
@@ -11,6 +12,8 @@ from shoalbook.database import create_session_factory
 from shoalbook.organisations.service import grant_admin
 from shoalbook.schemas import Email
 from shoalbook.settings import DatabaseSettings
+from shoalbook.species.service import BUNDLED_TABLE_PATH, import_species
+from shoalbook.species.table import SpeciesTableError
 
 cli = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
 
@@ -28,6 +31,22 @@ def run_grant_admin(email: str, organisation: Annotated[str, typer.Option()]) ->
     with create_session_factory(DatabaseSettings().database_url).begin() as session:
         grant_admin(session, email=email, organisation_name=organisation_name)
     typer.echo(f"{email} is an admin of {organisation_name}")
+
+
+@cli.command("import-species")
+def run_import_species(
+    file: Annotated[
+        Path, typer.Argument(exists=True, dir_okay=False, show_default="the bundled table")
+    ] = BUNDLED_TABLE_PATH,
+) -> None:
+    """Add or update species from the CSV table FILE."""
+    try:
+        with create_session_factory(DatabaseSettings().database_url).begin() as session:
+            species_count = import_species(session, path=file)
+    except SpeciesTableError as error:
+        typer.echo(f"{file}: {error}", err=True)
+        raise typer.Exit(1) from error
+    typer.echo(f"Imported {species_count} species")
 
 
 @cli.command("export-openapi")

@@ -1,0 +1,5 @@
+from shoalbook.schemas import ApiModel, MediaKey
+
+
+class UploadedMedia(ApiModel):
+    key: MediaKey
