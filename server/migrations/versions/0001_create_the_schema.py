@@ -72,6 +72,21 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "zone_revision_counter",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_zone_revision_counter")),
+    )
+    op.create_table(
+        "zone_tombstones",
+        sa.Column("zone_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("zone_id", name=op.f("pk_zone_tombstones")),
+    )
+    op.create_index(
+        op.f("ix_zone_tombstones_revision"), "zone_tombstones", ["revision"], unique=False
+    )
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -251,6 +266,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("imported_name", sa.Text(), nullable=False),
         sa.Column(
             "type",
             sa.Enum(
@@ -277,12 +293,14 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("geometry_hash", sa.Text(), nullable=False),
         sa.Column("rules", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("season_start", sa.Date(), nullable=True),
         sa.Column("season_end", sa.Date(), nullable=True),
         sa.Column("is_annual", sa.Boolean(), nullable=False),
         sa.Column("species_limits", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_zones_org_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_zones")),
     )
@@ -294,6 +312,8 @@ def upgrade() -> None:
         postgresql_using="gist",
         postgresql_ops={},
     )
+    op.create_index(op.f("ix_zones_org_id"), "zones", ["org_id"], unique=False)
+    op.create_index(op.f("ix_zones_revision"), "zones", ["revision"], unique=False)
     op.create_table(
         "comments",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -575,6 +595,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_comments_user_id"), table_name="comments")
     op.drop_index("ix_comments_thread", table_name="comments")
     op.drop_table("comments")
+    op.drop_index(op.f("ix_zones_revision"), table_name="zones")
+    op.drop_index(op.f("ix_zones_org_id"), table_name="zones")
     op.drop_geospatial_index(
         "idx_zones_geometry", table_name="zones", postgresql_using="gist", column_name="geometry"
     )
@@ -596,6 +618,9 @@ def downgrade() -> None:
     op.drop_table("entries")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_zone_tombstones_revision"), table_name="zone_tombstones")
+    op.drop_table("zone_tombstones")
+    op.drop_table("zone_revision_counter")
     op.drop_table("users")
     op.drop_table("species")
     op.drop_table("organisations")
