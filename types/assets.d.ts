@@ -1,0 +1,16 @@
+/// <reference types="expo/types" />
+
+declare module '*.svg' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}
