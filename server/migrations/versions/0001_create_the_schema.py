@@ -12,6 +12,15 @@ down_revision = None
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS postgis")
     op.create_table(
+        "email_codes",
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("code_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("failures_expire_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email_hash", name=op.f("pk_email_codes")),
+    )
+    op.create_table(
         "organisations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -97,6 +106,26 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "deletion_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "done", name="deletionstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_deletion_requests_user_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deletion_requests")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_deletion_requests_user_id")),
+    )
     op.create_table(
         "entries",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -616,6 +645,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_events_org_id"), table_name="events")
     op.drop_table("events")
     op.drop_table("entries")
+    op.drop_table("deletion_requests")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_index(op.f("ix_zone_tombstones_revision"), table_name="zone_tombstones")
@@ -624,3 +654,4 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_table("species")
     op.drop_table("organisations")
+    op.drop_table("email_codes")
