@@ -1,13 +1,19 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Form, UploadFile
+from fastapi.responses import FileResponse
 
 from shoalbook.auth.dependencies import CurrentUser
 from shoalbook.dependencies import Context, DatabaseSession
+from shoalbook.errors import NotFoundError
+from shoalbook.media.access import can_view_media
 from shoalbook.media.images import MAX_FILE_BYTES
-from shoalbook.media.models import MediaPurpose
+from shoalbook.media.models import Media, MediaPurpose
 from shoalbook.media.schemas import UploadedMedia
 from shoalbook.media.service import save_upload
+from shoalbook.schemas import MediaKey
+
+JPEG_CONTENT = {"image/jpeg": {"schema": {"type": "string", "format": "binary"}}}
 
 router = APIRouter(tags=["media"])
 
@@ -26,3 +32,16 @@ def upload_media(
         session, context.media_store, content=content, purpose=purpose, user_id=user.id
     )
     return UploadedMedia(key=key)
+
+
+@router.get("/media/{key}", response_class=FileResponse, responses={200: {"content": JPEG_CONTENT}})
+def get_media(
+    context: Context, session: DatabaseSession, user: CurrentUser, key: MediaKey
+) -> FileResponse:
+    media = session.get(Media, key)
+    path = context.media_store.get_path(key)
+    if not (media and can_view_media(session, media=media, user_id=user.id) and path.is_file()):
+        raise NotFoundError("The photo")
+    # Access can end at any time, as when a post is hidden, so HTTP caches must ask again.
+    headers = {"Cache-Control": "private, no-cache", "X-Content-Type-Options": "nosniff"}
+    return FileResponse(path, media_type="image/jpeg", headers=headers)

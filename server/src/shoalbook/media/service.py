@@ -37,13 +37,16 @@ def save_upload(
 def find_missing_keys(
     session: Session, *, keys: Collection[str], purpose: MediaPurpose, user_id: UUID | None
 ) -> set[str]:
-    """Return the `keys` that `user_id` did not upload for `purpose`."""
+    """Return the `keys` that `user_id` did not upload for `purpose`.
+
+    The other keys are locked against the orphan sweep until the transaction ends.
+    """
     if not keys:
         return set()
     query = select(Media.key).where(
         Media.key.in_(keys), Media.purpose == purpose, Media.user_id == user_id
     )
-    return set(keys) - set(session.scalars(query))
+    return set(keys) - set(session.scalars(query.with_for_update(read=True, key_share=True)))
 
 
 def require_uploaded_keys(

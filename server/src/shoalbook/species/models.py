@@ -6,6 +6,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 from shoalbook.clock import get_current_time
 from shoalbook.database import Base
 
+# The largest value of the integer column.
+MAX_SPECIES_ID = 2**31 - 1
+
 
 class SpeciesGroup(StrEnum):
     FISH = "fish"

@@ -8,9 +8,8 @@ from typing import Annotated
 from pydantic import BaseModel, BeforeValidator, Field, ValidationError
 
 from shoalbook.schemas import Text
-from shoalbook.species.models import SpeciesGroup
+from shoalbook.species.models import MAX_SPECIES_ID, SpeciesGroup
 
-MAX_SPECIES_ID = 2**31 - 1
 COLUMN_NAMES = (
     "aphia_id",
     "scientific_name",

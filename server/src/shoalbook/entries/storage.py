@@ -1,0 +1,83 @@
+"""The SQL statements of sync."""
+
+from collections.abc import Collection
+from functools import cache
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import BigInteger, Text, Uuid, any_, bindparam, cast, column, func, select, update
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB, Insert, insert
+from sqlalchemy.orm import Session
+
+from shoalbook.auth.sessions import UnauthorizedError
+from shoalbook.entries.inputs import EntryInput
+from shoalbook.entries.models import Entry
+from shoalbook.users.models import User
+from shoalbook.zones.lookup import select_zone_id
+
+entry_list_adapter = TypeAdapter(list[EntryInput])
+
+
+def lock_diary(session: Session, *, user_id: UUID) -> int:
+    """Return the user's last revision, and exclude other writers until the transaction ends.
+
+    Revisions therefore commit in order, and a reader's cursor cannot pass an uncommitted one.
+    """
+    query = select(User.entry_revision).where(User.id == user_id).with_for_update(key_share=True)
+    last_revision = session.scalar(query)
+    if last_revision is None:
+        raise UnauthorizedError("account_deleted", "The token's account was deleted")
+    return last_revision
+
+
+def load_entries(session: Session, *, user_id: UUID, ids: Collection[UUID]) -> dict[UUID, Entry]:
+    if not ids:
+        return {}
+    query = (
+        select(Entry)
+        .where(Entry.user_id == user_id, Entry.id == any_(cast(list(ids), ARRAY(Uuid))))
+        .execution_options(populate_existing=True)
+    )
+    return {entry.id: entry for entry in session.scalars(query)}
+
+
+@cache
+def build_upsert() -> Insert:
+    """One statement for any batch size, with the parameters user_id, last_revision and rows."""
+    columns = [column(name, Entry.__table__.c[name].type) for name in EntryInput.model_fields]
+    rows = (
+        func.jsonb_to_recordset(cast(bindparam("rows", type_=Text), JSONB))
+        .table_valued(*columns)
+        .render_derived(name="input", with_types=True)
+    )
+    values = {
+        **dict(rows.c.items()),
+        "user_id": bindparam("user_id", type_=Uuid),
+        "revision": bindparam("last_revision", type_=BigInteger) + func.row_number().over(),
+        "zone_id": select_zone_id(lat=rows.c.lat, lng=rows.c.lng),
+    }
+    statement = insert(Entry).from_select(list(values), select(*values.values()))
+    return statement.on_conflict_do_update(
+        index_elements=[Entry.user_id, Entry.id],
+        set_={name: statement.excluded[name] for name in values if name not in ("user_id", "id")},
+    )
+
+
+def encode_rows(entries: list[EntryInput]) -> str:
+    return entry_list_adapter.dump_json(entries, exclude_none=True).decode()
+
+
+def write_entries(
+    session: Session, *, user_id: UUID, last_revision: int, entries: list[EntryInput]
+) -> None:
+    """Store `entries`, whose IDs are distinct. `last_revision` comes from `lock_diary`."""
+    if not entries:
+        return
+    connection = session.connection()
+    connection.execute(
+        build_upsert(),
+        {"user_id": user_id, "last_revision": last_revision, "rows": encode_rows(entries)},
+    )
+    connection.execute(
+        update(User).where(User.id == user_id).values(entry_revision=last_revision + len(entries))
+    )
