@@ -1,0 +1,18 @@
+export interface Listeners<Value> {
+  /** Returns the unsubscriber. */
+  add(listener: (value: Value) => void): () => void;
+  emit(value: Value): void;
+  getCount(): number;
+}
+
+export function createListeners<Value>(): Listeners<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    add(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit: (value) => [...listeners].forEach((listener) => listener(value)),
+    getCount: () => listeners.size,
+  };
+}
