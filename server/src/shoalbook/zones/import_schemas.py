@@ -69,6 +69,7 @@ class ImportedZone(ApiModel):
 
 
 class FeatureSkipCode(StrEnum):
+    DUPLICATE = "duplicate"
     MISSING_NAME = "missing_name"
     MISSING_GEOMETRY = "missing_geometry"
     NOT_A_POLYGON = "not_a_polygon"

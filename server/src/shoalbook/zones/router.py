@@ -5,9 +5,11 @@ from fastapi import APIRouter, Query, Response
 from shoalbook.auth.dependencies import CurrentUser
 from shoalbook.dependencies import DatabaseSession
 from shoalbook.zones import service
+from shoalbook.zones.admin_router import router as admin_router
 from shoalbook.zones.schemas import ZoneChangesResponse
 
 router = APIRouter(tags=["zones"])
+router.include_router(admin_router)
 
 
 @router.get("/zones", response_model=ZoneChangesResponse)

@@ -4,6 +4,7 @@ from typing import Any
 from uuid import UUID
 
 import shapely
+from geoalchemy2 import WKBElement
 from geoalchemy2.shape import from_shape
 from shapely import MultiPolygon
 from sqlalchemy import Select, delete, func, select
@@ -11,7 +12,8 @@ from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import Session
 
 from shoalbook.clock import get_current_time
-from shoalbook.errors import NotFoundError
+from shoalbook.errors import ApiError, NotFoundError
+from shoalbook.species.models import Species
 from shoalbook.zones.models import Zone, ZoneTombstone, ZoneType
 from shoalbook.zones.revisions import allocate_revision, get_latest_revision
 from shoalbook.zones.schemas import ZoneSummary, ZoneUpdateRequest
@@ -24,11 +26,8 @@ def hash_geometry(geometry: MultiPolygon) -> str:
     return hashlib.sha256(shapely.normalize(geometry).wkb).hexdigest()
 
 
-def get_geometry_columns(geometry: MultiPolygon) -> dict[str, Any]:
-    return {
-        "geometry": from_shape(geometry, srid=WGS84_SRID, extended=True),
-        "geometry_hash": hash_geometry(geometry),
-    }
+def encode_geometry(geometry: MultiPolygon) -> WKBElement:
+    return from_shape(geometry, srid=WGS84_SRID, extended=True)
 
 
 def add_zone(
@@ -48,12 +47,23 @@ def add_zone(
         imported_name=name,
         type=type,
         revision=revision,
-        **get_geometry_columns(geometry),
+        geometry=encode_geometry(geometry),
+        geometry_hash=hash_geometry(geometry),
         **columns,
     )
     session.add(zone)
     session.flush()
     return zone
+
+
+def replace_boundary(
+    session: Session, *, zone: Zone, geometry: MultiPolygon, revision: int
+) -> None:
+    zone.geometry = encode_geometry(geometry)
+    zone.geometry_hash = hash_geometry(geometry)
+    zone.updated_at = get_current_time()
+    zone.revision = revision
+    session.flush()
 
 
 def select_summaries() -> Select[Any]:
@@ -115,6 +125,12 @@ def get_zone_summary(session: Session, *, zone_id: UUID, org_ids: list[UUID]) ->
     return ZoneSummary.model_validate(row)
 
 
+def require_known_species(session: Session, species_ids: set[int]) -> None:
+    known_ids = session.scalars(select(Species.id).where(Species.id.in_(species_ids)))
+    if unknown_ids := species_ids.difference(known_ids):
+        raise ApiError(422, "unknown_species", f"speciesId {min(unknown_ids)} is not a species")
+
+
 def update_zone(
     session: Session, *, zone_id: UUID, org_ids: list[UUID], request: ZoneUpdateRequest
 ) -> ZoneSummary:
@@ -122,6 +138,7 @@ def update_zone(
     zone = session.scalar(select(Zone).where(Zone.id == zone_id, Zone.org_id.in_(org_ids)))
     if zone is None:
         raise NotFoundError("The zone")
+    require_known_species(session, {limit.species_id for limit in request.species_limits})
     zone.name = request.name
     zone.type = request.type
     zone.rules = request.rules
