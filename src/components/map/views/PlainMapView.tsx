@@ -1,0 +1,154 @@
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import type { Bounds } from '@/lib/coordinates';
+import { getExpandedViewport } from '@/lib/mapClusters';
+import {
+  fitViewport,
+  getLayerTransform,
+  getViewportBounds,
+  unprojectFromScreen,
+  type Point,
+  type Size,
+} from '@/lib/mapViewport';
+import type { MapMarker, MapViewProps } from '@/services/device/mapView';
+
+import { DraggablePin } from './DraggablePin';
+import { createMapCamera } from './mapCamera';
+import { MapFrame } from './MapFrame';
+import { createMoveGestures, createTapGestures } from './mapGestures';
+import { MarkerLayer } from './MarkerLayer';
+import { ScaleBar } from './ScaleBar';
+import { ShapeLayer } from './ShapeLayer';
+import { useRequestedBounds } from './useRequestedBounds';
+import { findTopZone, selectVisibleZones } from './visibleZones';
+
+export interface PlainMapViewProps extends MapViewProps {
+  /** GeoJSON MultiPolygon coordinates. Where no land is in view, a graticule is drawn. */
+  land?: number[][][][];
+}
+
+const NO_ITEMS = [] as const;
+
+function PlainMap({
+  size,
+  requestedBounds,
+  initialBounds,
+  isInteractive = true,
+  zones = NO_ITEMS,
+  markers = NO_ITEMS,
+  land,
+  position,
+  pin,
+  onPinChange,
+  onBoundsChange,
+  onZonePress,
+  onMarkersPress,
+}: PlainMapViewProps & { size: Size; requestedBounds: Bounds | null }): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  const [camera] = useState(() =>
+    createMapCamera(fitViewport(requestedBounds ?? initialBounds, size), isMotionReduced),
+  );
+  const { current, drawn, settled } = useStore(camera);
+  const visibleZones = useMemo(() => selectVisibleZones(zones, drawn), [zones, drawn]);
+  const moveGestures = useMemo(
+    () => createMoveGestures(camera, isInteractive),
+    [camera, isInteractive],
+  );
+
+  useEffect(() => {
+    const state = camera.getState();
+    if (state.current.width === size.width && state.current.height === size.height) return;
+    state.settleAt({ ...state.current, ...size });
+  }, [camera, size]);
+
+  useEffect(() => {
+    const state = camera.getState();
+    if (requestedBounds) state.animateTo(fitViewport(requestedBounds, state.current));
+    return state.stopAnimation;
+  }, [camera, requestedBounds]);
+
+  const reportBounds = useEffectEvent((bounds: Bounds) => onBoundsChange?.(bounds));
+  useEffect(() => reportBounds(getViewportBounds(settled)), [settled]);
+
+  const handleMarkersPress = useCallback(
+    (pressedMarkers: MapMarker[]) => {
+      if (moveGestures.hasMoved()) return;
+      const state = camera.getState();
+      const expandedViewport = getExpandedViewport(pressedMarkers, state.current);
+      if (expandedViewport) state.animateTo(expandedViewport);
+      else onMarkersPress?.(pressedMarkers.map((marker) => marker.id));
+    },
+    [camera, moveGestures, onMarkersPress],
+  );
+
+  function handleTap(point: Point): void {
+    const coordinates = unprojectFromScreen(point, current);
+    if (onPinChange) {
+      onPinChange(coordinates);
+      return;
+    }
+    const zone = findTopZone(visibleZones, coordinates);
+    if (zone) onZonePress?.(zone.id);
+  }
+
+  const { translateX, translateY, scale } = getLayerTransform(drawn, current);
+  const layerStyle = [
+    StyleSheet.absoluteFill,
+    { transform: [{ translateX }, { translateY }, { scale }] },
+  ];
+
+  return (
+    // A map inside a Modal is outside the app's gesture root on Android.
+    <GestureHandlerRootView>
+      <GestureDetector gesture={moveGestures.gesture}>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
+          <View aria-hidden style={[layerStyle, styles.shapes]}>
+            <ShapeLayer viewport={drawn} visibleZones={visibleZones} land={land} />
+          </View>
+          <GestureDetector gesture={createTapGestures(camera, isInteractive, handleTap)}>
+            <View collapsable={false} style={StyleSheet.absoluteFill} />
+          </GestureDetector>
+          <View style={[layerStyle, styles.markers]}>
+            <MarkerLayer
+              viewport={drawn}
+              markers={markers}
+              position={position}
+              onPress={handleMarkersPress}
+            />
+          </View>
+          {pin ? <DraggablePin pin={pin} viewport={current} onChange={onPinChange} /> : null}
+          {isInteractive ? <ScaleBar viewport={current} /> : null}
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
+  );
+}
+
+/** A map that needs no tiles, no key and no network. */
+export function PlainMapView({ ref, ...props }: PlainMapViewProps): ReactElement {
+  const requestedBounds = useRequestedBounds(ref);
+  return (
+    <MapFrame
+      accessibilityLabel={props.accessibilityLabel}
+      isInteractive={props.isInteractive ?? true}
+    >
+      {(size) => <PlainMap {...props} size={size} requestedBounds={requestedBounds} />}
+    </MapFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  shapes: { pointerEvents: 'none' },
+  markers: { pointerEvents: 'box-none' },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { getScaleBar } from '@/lib/mapScale';
+import type { Viewport } from '@/lib/mapViewport';
+import { colors, sizes, spacing, typography } from '@/theme';
+
+export function ScaleBar({ viewport }: { viewport: Viewport }): ReactElement {
+  const { widthPx, label } = getScaleBar(viewport);
+  return (
+    <View
+      accessible
+      accessibilityRole="image"
+      accessibilityLabel={`Scale bar, ${label}`}
+      style={styles.container}
+    >
+      <View style={[styles.bar, { width: widthPx }]} />
+      <Text allowFontScaling={false} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: sizes.screenMargin,
+    bottom: 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxs,
+    pointerEvents: 'none',
+  },
+  bar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.text },
+  label: { ...typography.tag, color: colors.text },
+});

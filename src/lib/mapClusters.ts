@@ -1,0 +1,98 @@
+import { extent } from 'd3-array';
+import Supercluster from 'supercluster';
+
+import type { Coordinates } from './coordinates';
+import {
+  constrainViewport,
+  getOffsetFromCenter,
+  getViewportBounds,
+  MAX_ZOOM,
+  projectToWorld,
+  TILE_SIZE,
+  type Viewport,
+} from './mapViewport';
+
+export type MarkerIndex<Marker> = Supercluster<{ marker: Marker }>;
+
+export interface Cluster extends Coordinates {
+  id: number;
+  count: number;
+}
+
+const MAX_MOUNTED_MARKERS = 149;
+const CLUSTER_RADIUS_PX = 56;
+const VIEW_MARGIN_PX = 48;
+/** The share of the view that a tapped cluster's markers spread over; the rest is under controls. */
+const EXPANDED_VIEW_SHARE = 0.55;
+
+export function createMarkerIndex<Marker extends Coordinates>(
+  markers: readonly Marker[],
+): MarkerIndex<Marker> {
+  return new Supercluster<{ marker: Marker }>({
+    radius: CLUSTER_RADIUS_PX,
+    extent: TILE_SIZE,
+    maxZoom: MAX_ZOOM,
+  }).load(
+    markers.map((marker) => ({
+      type: 'Feature',
+      properties: { marker },
+      geometry: { type: 'Point', coordinates: [marker.lng, marker.lat] },
+    })),
+  );
+}
+
+/** The single markers and the clusters in view, at most `MAX_MOUNTED_MARKERS` together. */
+export function selectVisibleMarkers<Marker>(
+  index: MarkerIndex<Marker>,
+  viewport: Viewport,
+): { markers: Marker[]; clusters: Cluster[] } {
+  const bounds = getViewportBounds(viewport, VIEW_MARGIN_PX);
+  let zoom = Math.round(viewport.zoom);
+  let features = index.getClusters([...bounds], zoom);
+  while (features.length > MAX_MOUNTED_MARKERS && zoom > 0) {
+    zoom -= 1;
+    features = index.getClusters([...bounds], zoom);
+  }
+
+  const markers: Marker[] = [];
+  const clusters: Cluster[] = [];
+  for (const { properties, geometry } of features) {
+    if ('cluster' in properties) {
+      const [lng, lat] = geometry.coordinates as [number, number];
+      clusters.push({ id: properties.cluster_id, count: properties.point_count, lat, lng });
+    } else {
+      markers.push(properties.marker);
+    }
+  }
+  return { markers, clusters };
+}
+
+export function listClusterMarkers<Marker>(
+  index: MarkerIndex<Marker>,
+  clusterId: number,
+): Marker[] {
+  return index.getLeaves(clusterId, Infinity).map((leaf) => leaf.properties.marker);
+}
+
+/** The viewport that spreads a cluster's markers out, or `null` if no zoom can separate them. */
+export function getExpandedViewport(
+  markers: readonly Coordinates[],
+  viewport: Viewport,
+): Viewport | null {
+  const offsets = markers.map(({ lat, lng }) =>
+    getOffsetFromCenter(projectToWorld(lng, lat), viewport),
+  );
+  const [left = 0, right = 0] = extent(offsets, (offset) => offset[0]);
+  const [top = 0, bottom = 0] = extent(offsets, (offset) => offset[1]);
+  const maxSpreadPx = Math.hypot(right - left, bottom - top) * TILE_SIZE * 2 ** MAX_ZOOM;
+  if (maxSpreadPx <= CLUSTER_RADIUS_PX || Math.round(viewport.zoom) >= MAX_ZOOM) return null;
+
+  const fittedWorldSize =
+    Math.min(viewport.width / (right - left), viewport.height / (bottom - top)) *
+    EXPANDED_VIEW_SHARE;
+  return constrainViewport({
+    ...viewport,
+    center: [viewport.center[0] + (left + right) / 2, viewport.center[1] + (top + bottom) / 2],
+    zoom: Math.max(Math.log2(fittedWorldSize / TILE_SIZE), viewport.zoom + 1),
+  });
+}
