@@ -17,6 +17,14 @@ async def get_context(request: Request) -> AppContext:
 Context = Annotated[AppContext, Depends(get_context)]
 
 
+async def get_client_address(request: Request) -> str:
+    """Behind a proxy, Uvicorn's FORWARDED_ALLOW_IPS decides which header to trust."""
+    return request.client.host if request.client else ""
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]
+
+
 async def reserve_connection(request: Request) -> AsyncIterator[None]:
     """Queue for a pooled connection on the event loop.
 

@@ -21,10 +21,16 @@ class RateLimiter:
         self, limit: RateLimitItem, *, scope: str, subject: str, error_code: str = "rate_limited"
     ) -> None:
         """Count one request of `subject` in `scope`, or raise 429 when `limit` is reached."""
-        key = hmac.new(self._secret_key, f"{scope}:{subject}".encode(), "sha256").hexdigest()
+        key = self._hash_subject(scope, subject)
         if self._limiter.hit(limit, key):
             return
         reset_time = self._limiter.get_window_stats(limit, key).reset_time
         retry_seconds = max(1, math.ceil(reset_time - time.time()))
         message = f"The limit of {limit} for {scope} is reached"
         raise ApiError(429, error_code, message, {"Retry-After": str(retry_seconds)})
+
+    def reset_count(self, limit: RateLimitItem, *, scope: str, subject: str) -> None:
+        self._limiter.clear(limit, self._hash_subject(scope, subject))
+
+    def _hash_subject(self, scope: str, subject: str) -> str:
+        return hmac.new(self._secret_key, f"{scope}:{subject}".encode(), "sha256").hexdigest()

@@ -1,11 +1,11 @@
-"""Session tokens: issue and verification."""
+"""Session tokens: issue, verification, renewal and revocation."""
 
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import select
+from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
 from shoalbook.auth.models import AuthSession
@@ -61,3 +61,30 @@ def authenticate_token(session: Session, *, token: str, secret_key: str) -> Call
     if session_id is None:
         raise UnauthorizedError("invalid_token", "The token's session was revoked")
     return Caller(user=user, session_id=session_id)
+
+
+def renew_session_token(session: Session, *, session_id: UUID, secret_key: str) -> str:
+    """The session keeps its ID, so a lost reply leaves the previous token valid."""
+    auth_session = session.scalar(
+        update(AuthSession)
+        .where(AuthSession.id == session_id)
+        .values(expires_at=get_current_time() + SESSION_LIFETIME)
+        .returning(AuthSession)
+    )
+    if auth_session is None:
+        raise UnauthorizedError("invalid_token", "The token's session was revoked")
+    return encode_token(auth_session, secret_key=secret_key)
+
+
+def revoke_session(session: Session, *, session_id: UUID) -> None:
+    session.execute(delete(AuthSession).where(AuthSession.id == session_id))
+
+
+def revoke_user_sessions(session: Session, *, user_id: UUID) -> list[UUID]:
+    """Return the IDs of the revoked sessions."""
+    statement = delete(AuthSession).where(AuthSession.user_id == user_id).returning(AuthSession.id)
+    return list(session.scalars(statement))
+
+
+def delete_expired_sessions(session: Session) -> None:
+    session.execute(delete(AuthSession).where(AuthSession.expires_at <= get_current_time()))
