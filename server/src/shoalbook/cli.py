@@ -7,11 +7,14 @@ from typing import Annotated
 import typer
 from pydantic import TypeAdapter, ValidationError
 
+from shoalbook.account.deletion import ErasureError, process_deletions
 from shoalbook.api import create_api
 from shoalbook.database import create_session_factory
+from shoalbook.logs import configure_logging
+from shoalbook.media.store import MediaStore
 from shoalbook.organisations.service import grant_admin
 from shoalbook.schemas import Email
-from shoalbook.settings import DatabaseSettings
+from shoalbook.settings import DatabaseSettings, StorageSettings, load_settings
 from shoalbook.species.service import BUNDLED_TABLE_PATH, import_species
 from shoalbook.species.table import SpeciesTableError
 
@@ -28,7 +31,7 @@ def run_grant_admin(email: str, organisation: Annotated[str, typer.Option()]) ->
     organisation_name = organisation.strip()
     if not organisation_name:
         raise typer.BadParameter("--organisation is empty")
-    with create_session_factory(DatabaseSettings().database_url).begin() as session:
+    with create_session_factory(load_settings(DatabaseSettings).database_url).begin() as session:
         grant_admin(session, email=email, organisation_name=organisation_name)
     typer.echo(f"{email} is an admin of {organisation_name}")
 
@@ -41,12 +44,29 @@ def run_import_species(
 ) -> None:
     """Add or update species from the CSV table FILE."""
     try:
-        with create_session_factory(DatabaseSettings().database_url).begin() as session:
+        with create_session_factory(
+            load_settings(DatabaseSettings).database_url
+        ).begin() as session:
             species_count = import_species(session, path=file)
     except SpeciesTableError as error:
         typer.echo(f"{file}: {error}", err=True)
         raise typer.Exit(1) from error
     typer.echo(f"Imported {species_count} species")
+
+
+@cli.command("process-deletions")
+def run_process_deletions() -> None:
+    """Erase the accounts whose deletion is pending, as the worker does."""
+    settings = load_settings(StorageSettings)
+    configure_logging()
+    try:
+        erased_count = process_deletions(
+            create_session_factory(settings.database_url), MediaStore(settings.media_directory)
+        )
+    except ErasureError as error:
+        typer.echo(error, err=True)
+        raise typer.Exit(1) from error
+    typer.echo(f"Erased {erased_count} accounts")
 
 
 @cli.command("export-openapi")
