@@ -5,6 +5,7 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from shoalbook.api import create_api
+from shoalbook.body_limits import BodyLimitMiddleware
 from shoalbook.context import AppContext
 from shoalbook.database import POOL_SIZE
 
@@ -13,6 +14,7 @@ def create_application(context: AppContext) -> FastAPI:
     app = create_api()
     app.state.context = context
     app.state.connection_semaphore = anyio.Semaphore(POOL_SIZE)
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=3)
     app.mount("/socket.io", context.realtime.asgi_app)
     return app

@@ -17,6 +17,8 @@ from shoalbook.schemas import ApiModel
 logger = logging.getLogger(__name__)
 
 MAX_REPORTED_VALIDATION_ERRORS = 5
+# Python 3.13 renamed these members of `HTTPStatus`.
+HTTP_ERROR_CODES = {413: "too_large", 422: "validation_error"}
 
 
 class ErrorBody(ApiModel):
@@ -56,7 +58,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
-        code = HTTPStatus(error.status_code).name.lower()
+        code = HTTP_ERROR_CODES.get(error.status_code, HTTPStatus(error.status_code).name.lower())
         return create_error_response(ApiError(error.status_code, code, error.detail, error.headers))
 
     @app.exception_handler(RequestValidationError)
@@ -76,3 +78,8 @@ def register_error_handlers(app: FastAPI) -> None:
         logger.error("A backing service is unavailable: %s", type(error).__name__)
         message = "A backing service is unavailable; retry the request"
         return create_error_response(ApiError(503, "unavailable", message))
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+        """Starlette raises the error again after responding, and the server logs it."""
+        return create_error_response(ApiError(500, "internal_error", "The request failed"))
