@@ -104,7 +104,7 @@ def format_property_value(value: Any) -> str:
 
 
 def read_feature(index: int, member: Any) -> Feature:
-    if not isinstance(member, dict) or member.get("type") in GEOMETRY_TYPES:
+    if not isinstance(member, dict) or str(member.get("type")) in GEOMETRY_TYPES:
         return Feature(index=index, properties={}, geometry=member)
     raw_properties = member.get("properties")
     properties = {

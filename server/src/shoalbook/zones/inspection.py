@@ -53,24 +53,26 @@ def suggest_name_property(value_counts: ValueCounts) -> str | None:
     )
 
 
+def count_recognised_values(counts: Counter[str]) -> int:
+    return sum(suggest_zone_type(value) is not None for value in counts)
+
+
+def has_designation_values(counts: Counter[str]) -> bool:
+    """Designations repeat, unlike descriptions that mention one, and most are recognised."""
+    is_repeating = 1 < len(counts) <= counts.total() / 2
+    return is_repeating and count_recognised_values(counts) > len(counts) / 2
+
+
 def suggest_type_property(value_counts: ValueCounts, *, name_property: str | None) -> str | None:
     """Prefer a property called like a type, then the one with most recognised designations."""
     scores = {
-        name: (
-            bool(TYPE_PROPERTY_PATTERN.search(name)),
-            sum(count for value, count in counts.items() if suggest_zone_type(value)),
-        )
+        name: (bool(TYPE_PROPERTY_PATTERN.search(name)), count_recognised_values(counts))
         for name, counts in value_counts.items()
-        if name != name_property and len(counts) <= MAX_LISTED_VALUE_COUNT
+        if name != name_property
+        and len(counts) <= MAX_LISTED_VALUE_COUNT
+        and (TYPE_PROPERTY_PATTERN.search(name) or has_designation_values(counts))
     }
-    plausible_names = [
-        name
-        for name, (is_type_name, recognised_count) in scores.items()
-        # Designations repeat; descriptions that mention one do not.
-        if is_type_name
-        or (recognised_count and 1 < len(value_counts[name]) <= value_counts[name].total() / 2)
-    ]
-    return max(plausible_names, key=scores.__getitem__, default=None)
+    return max(scores, key=scores.__getitem__, default=None)
 
 
 def describe_property(name: str, counts: Counter[str]) -> ZoneFileProperty:
