@@ -9,6 +9,7 @@ from pydantic import (
     AfterValidator,
     AwareDatetime,
     Field,
+    GetPydanticSchema,
     PlainValidator,
     Strict,
     StrictBool,
@@ -125,10 +126,13 @@ def parse_entry(row: Any) -> EntryInput | InvalidEntry:
         return InvalidEntry(id=get_echoed_id(row), error=describe_error(error))
 
 
+# The OpenAPI file shows only EntryInput.
+ParsedEntry = Annotated[
+    EntryInput | InvalidEntry,
+    GetPydanticSchema(lambda _source, handler: handler(EntryInput)),
+    PlainValidator(parse_entry, json_schema_input_type=EntryInput),
+]
+
+
 class EntryBatch(ApiModel):
-    entries: list[
-        Annotated[
-            EntryInput | InvalidEntry,
-            PlainValidator(parse_entry, json_schema_input_type=EntryInput),
-        ]
-    ] = Field(max_length=MAX_BATCH_SIZE)
+    entries: list[ParsedEntry] = Field(max_length=MAX_BATCH_SIZE)

@@ -2,6 +2,7 @@
 
 import csv
 import io
+import unicodedata
 from collections.abc import Iterator
 from typing import Annotated
 
@@ -44,7 +45,7 @@ class SpeciesRow(BaseModel):
 
 def decode_table(content: bytes) -> str:
     try:
-        return content.decode("utf-8-sig")
+        return unicodedata.normalize("NFC", content.decode("utf-8-sig"))
     except UnicodeDecodeError as error:
         line_number = error.object.count(b"\n", 0, error.start) + 1
         cause = 'the text is not UTF-8; save the file as "CSV UTF-8"'
