@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
+import jwt
 import pytest
 from fastapi.testclient import TestClient
 
@@ -25,6 +26,10 @@ class SignedInUser:
     @property
     def headers(self):
         return {"Authorization": f"Bearer {self.token}"}
+
+    @property
+    def session_id(self):
+        return UUID(jwt.decode(self.token, options={"verify_signature": False})["sid"])
 
 
 @pytest.fixture(scope="session")
@@ -85,3 +90,24 @@ def user(sign_in):
 @pytest.fixture
 def admin(sign_in):
     return sign_in(organisation="Channel Coast Alliance")
+
+
+@pytest.fixture
+def disconnected_session_ids(context, monkeypatch):
+    """The sessions whose sockets the application has asked to disconnect."""
+    recorded_ids = []
+
+    async def record_session_ids(session_ids):
+        recorded_ids.extend(session_ids)
+
+    monkeypatch.setattr(context.realtime, "disconnect_sessions", record_session_ids)
+    return recorded_ids
+
+
+@pytest.fixture
+def storage_environment(context):
+    """The environment variables that point a command or a worker at the test's storage."""
+    return {
+        "DATABASE_URL": context.settings.database_url,
+        "MEDIA_DIRECTORY": str(context.settings.media_directory),
+    }

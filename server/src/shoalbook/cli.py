@@ -66,7 +66,7 @@ def run_process_deletions() -> None:
     except ErasureError as error:
         typer.echo(error, err=True)
         raise typer.Exit(1) from error
-    typer.echo(f"Erased {erased_count} accounts")
+    typer.echo(f"Accounts erased: {erased_count}")
 
 
 @cli.command("export-openapi")

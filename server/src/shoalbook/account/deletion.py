@@ -87,5 +87,5 @@ def process_deletions(session_factory: sessionmaker[Session], media_store: Media
         else:
             erased_count += is_erased
     if failure_count:
-        raise ErasureError(f"Erased {erased_count} accounts; {failure_count} failed")
+        raise ErasureError(f"Accounts erased: {erased_count}, failed: {failure_count}")
     return erased_count

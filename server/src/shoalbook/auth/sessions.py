@@ -28,13 +28,17 @@ class UnauthorizedError(ApiError):
         super().__init__(401, code, message, {"WWW-Authenticate": "Bearer"})
 
 
+def load_signing_key(secret_key: str) -> jwt.Key:
+    return jwt.Key.load(secret_key, TOKEN_ALGORITHM)
+
+
 def encode_token(auth_session: AuthSession, *, secret_key: str) -> str:
     claims = {
         "sub": str(auth_session.user_id),
         "sid": str(auth_session.id),
         "exp": auth_session.expires_at,
     }
-    return jwt.encode(claims, secret_key, TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(secret_key), TOKEN_ALGORITHM)
 
 
 def create_session_token(session: Session, *, user_id: UUID, secret_key: str) -> str:
@@ -47,7 +51,7 @@ def create_session_token(session: Session, *, user_id: UUID, secret_key: str) ->
 def authenticate_token(session: Session, *, token: str, secret_key: str) -> Caller:
     """Read only: a write here would tie an anonymous report to its sender's transaction."""
     try:
-        claims = jwt.decode(token, secret_key, [TOKEN_ALGORITHM])
+        claims = jwt.decode(token, load_signing_key(secret_key), [TOKEN_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("invalid_token", "The token is expired or invalid") from error
     row = session.execute(

@@ -1,0 +1,3 @@
+from shoalbook.cli import cli
+
+cli()
