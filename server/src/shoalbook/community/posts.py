@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, delete, exists, func, select
+from sqlalchemy import Select, and_, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, contains_eager
 
@@ -24,10 +24,12 @@ def select_visible_posts(viewer_id: UUID) -> Select[Post, int, bool]:
         .correlate(Post)
         .scalar_subquery()
     )
-    is_liked = exists().where(PostLike.post_id == Post.id, PostLike.user_id == viewer_id)
+    # Joined, because for EXISTS PostgreSQL hashes all of the viewer's likes on every page.
+    is_viewers_like = and_(PostLike.post_id == Post.id, PostLike.user_id == viewer_id)
     return (
-        select(Post, comment_count, is_liked)
+        select(Post, comment_count, PostLike.post_id.is_not(None))
         .join(Post.author)
+        .outerjoin(PostLike, is_viewers_like)
         .options(contains_eager(Post.author))
         .where(is_post_visible(viewer_id))
     )
