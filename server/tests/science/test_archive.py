@@ -13,7 +13,7 @@ from shoalbook.users.models import User
 from tests.support.zones import create_zone
 
 KELP_BASS = {"id": 282054, "scientific_name": "Paralabrax clathratus", "rank": "Species"}
-SHEEPHEAD = {"id": 282753, "scientific_name": "Semicossyphus pulcher", "rank": "Species"}
+SHEEPHEAD = {"id": 1702292, "scientific_name": "Bodianus pulcher", "rank": "Species"}
 ENTRY = {
     "kind": "sighting",
     "species_id": KELP_BASS["id"],

@@ -3,9 +3,10 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import APIRouter, Depends
 from fastapi.responses import StreamingResponse
 
+from shoalbook.community.pagination import RequestedPage
 from shoalbook.dependencies import Context, DatabaseSession
 from shoalbook.organisations.dependencies import CurrentAdmin
 from shoalbook.projects import members, records, service
@@ -102,9 +103,7 @@ def remove_project_member(
 
 @router.get("/{project_id}/records")
 def list_admin_project_records(
-    session: DatabaseSession,
-    project: AdministeredProject,
-    page: Annotated[records.RecordPageQuery, Query()],
+    session: DatabaseSession, project: AdministeredProject, page: RequestedPage
 ) -> AdminProjectRecordPage:
     return records.list_records(session, project_id=project.id, author_id=None, page=page)
 

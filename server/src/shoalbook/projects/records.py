@@ -1,15 +1,14 @@
 """Storing and listing project records."""
 
-from datetime import UTC, datetime, timedelta
-from typing import Annotated, Any
+from typing import Any
 from uuid import UUID
 
-from pydantic import Field
 from pydantic_core import to_jsonable_python
 from sqlalchemy import Select, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from shoalbook.community.pagination import EPOCH, MICROSECOND, PageRequest, decode_cursor
 from shoalbook.errors import ApiError
 from shoalbook.media.models import MediaPurpose
 from shoalbook.media.service import require_uploaded_keys
@@ -27,16 +26,7 @@ from shoalbook.projects.schemas import (
     ProjectRecordRequest,
 )
 from shoalbook.projects.service import get_member_project
-from shoalbook.schemas import ApiModel
 from shoalbook.users.models import User
-
-EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
-MICROSECOND = timedelta(microseconds=1)
-
-
-class RecordPageQuery(ApiModel):
-    cursor: Annotated[str, Field(pattern=r"^[0-9]{1,16}_[0-9a-f]{32}$")] | None = None
-    limit: int = Field(default=30, ge=1, le=100)
 
 
 def store_record(
@@ -98,13 +88,8 @@ def encode_cursor(record: AdminProjectRecord) -> str:
     return f"{(record.recorded_at - EPOCH) // MICROSECOND}_{record.id.hex}"
 
 
-def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
-    microseconds, record_id = cursor.split("_")
-    return EPOCH + int(microseconds) * MICROSECOND, UUID(record_id)
-
-
 def list_records(
-    session: Session, *, project_id: UUID, author_id: UUID | None, page: RecordPageQuery
+    session: Session, *, project_id: UUID, author_id: UUID | None, page: PageRequest
 ) -> AdminProjectRecordPage:
     """List the records of `author_id`, or of every author when it is None."""
     query = select_records(project_id)

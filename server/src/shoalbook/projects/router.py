@@ -1,9 +1,9 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 
 from shoalbook.auth.dependencies import CurrentUser
+from shoalbook.community.pagination import RequestedPage
 from shoalbook.dependencies import DatabaseSession
 from shoalbook.projects import records, service
 from shoalbook.projects.admin_router import router as admin_router
@@ -38,10 +38,7 @@ def create_project_record(
 
 @router.get("/projects/{project_id}/records")
 def list_project_records(
-    session: DatabaseSession,
-    user: CurrentUser,
-    project_id: UUID,
-    page: Annotated[records.RecordPageQuery, Query()],
+    session: DatabaseSession, user: CurrentUser, project_id: UUID, page: RequestedPage
 ) -> ProjectRecordPage:
     """List the caller's own records, the latest first."""
     project = service.get_member_project(session, project_id=project_id, user_id=user.id)

@@ -1,10 +1,10 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Path, Request
+from fastapi import APIRouter, Path
 from limits import RateLimitItemPerDay, RateLimitItemPerMinute
 
 from shoalbook.auth.dependencies import CurrentUser
-from shoalbook.dependencies import Context, DatabaseSession
+from shoalbook.dependencies import ClientAddress, Context, DatabaseSession
 from shoalbook.reports import service
 from shoalbook.reports.admin_router import router as admin_router
 from shoalbook.reports.schemas import ReportReceipt, ReportRequest, ReportStatusResponse
@@ -36,10 +36,9 @@ def create_report(
 def get_report_status(
     context: Context,
     session: DatabaseSession,
-    request: Request,
+    address: ClientAddress,
     typed_code: Annotated[Text, Path(alias="refCode", max_length=64)],
 ) -> ReportStatusResponse:
     """Needs no token. Case, spaces and hyphens in the code are ignored."""
-    address = request.client.host if request.client else ""
     context.rate_limiter.count_request(LOOKUP_LIMIT, scope="report lookups", subject=address)
     return ReportStatusResponse(status=service.get_status(session, typed_code=typed_code))
