@@ -1,6 +1,7 @@
 """Reads an uploaded GeoJSON file into features whose rings are in degrees."""
 
 import json
+import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 from typing import Any, NoReturn
@@ -22,6 +23,7 @@ MAX_FEATURE_COUNT = 10_000
 # Repairing a feature takes memory in proportion to its positions.
 MAX_FEATURE_POSITION_COUNT = 400_000
 MIN_CLOSED_RING_LENGTH = 4
+CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\x7f]")
 NON_POLYGON_TYPES = ("Point", "MultiPoint", "LineString", "MultiLineString")
 GEOMETRY_TYPES = ("Polygon", "MultiPolygon", "GeometryCollection", *NON_POLYGON_TYPES)
 
@@ -97,7 +99,7 @@ def iterate_polygons(geometry: Any) -> Iterator[list[Ring]]:
 def format_property_value(value: Any) -> str:
     """Return one line of text, which is empty for null, an array or an object."""
     if isinstance(value, str):
-        return " ".join(value[:MAX_NAME_LENGTH].replace("\x00", " ").split())
+        return " ".join(CONTROL_CHARACTERS.sub(" ", value[:MAX_NAME_LENGTH]).split())
     if isinstance(value, float) and value.is_integer():
         value = int(value)
     return json.dumps(value)[:MAX_NAME_LENGTH] if isinstance(value, int | float) else ""
