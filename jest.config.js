@@ -22,6 +22,7 @@ function createProject(platform, testMatch) {
     testMatch,
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     setupFilesAfterEnv: ['<rootDir>/tests/support/setUpJest.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       nodeModulesPattern.replace('(?!(', `(?!(${untranspiledPackages.join('|')}|`),
       ...otherIgnorePatterns,
