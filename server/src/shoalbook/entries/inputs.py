@@ -28,19 +28,20 @@ from shoalbook.species.models import MAX_SPECIES_ID
 
 MAX_BATCH_SIZE = 500
 MAX_ECHOED_ID_LENGTH = 100
-MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
-MAX_TIMESTAMP = datetime(9999, 1, 1, tzinfo=UTC)
+MIN_YEAR = 1970
+MAX_YEAR = 9998
 REQUIRED_FIELDS = ("kind", "count", "observed_at", "lat", "lng")
 
 
 def truncate_to_milliseconds(value: datetime) -> datetime:
-    return value.astimezone(UTC).replace(microsecond=value.microsecond // 1000 * 1000)
+    excess = value.microsecond % 1000
+    return value.replace(microsecond=value.microsecond - excess) if excess else value
 
 
 def normalise_timestamp(value: datetime) -> datetime:
-    if not MIN_TIMESTAMP <= value <= MAX_TIMESTAMP:
-        raise ValueError(f"the year must be from {MIN_TIMESTAMP.year} to {MAX_TIMESTAMP.year - 1}")
-    return truncate_to_milliseconds(value)
+    if not MIN_YEAR <= value.year <= MAX_YEAR:
+        raise ValueError(f"the year must be from {MIN_YEAR} to {MAX_YEAR}")
+    return truncate_to_milliseconds(value.astimezone(UTC))
 
 
 InputTimestamp = Annotated[AwareDatetime, AfterValidator(normalise_timestamp)]

@@ -25,7 +25,7 @@ from shoalbook.entries.schemas import (
     EntryTombstone,
     StoredEntry,
 )
-from shoalbook.entries.storage import load_entries, lock_diary, write_entries
+from shoalbook.entries.storage import load_entries, reserve_revisions, write_entries
 from shoalbook.media.models import MediaPurpose
 from shoalbook.media.service import find_missing_keys
 
@@ -96,7 +96,7 @@ def apply_batch(
     ids = {entry.id for entry in entries.values()}
     photo_keys = {key for entry in entries.values() for key in entry.photo_keys or ()}
 
-    last_revision = lock_diary(session, user_id=user_id)
+    last_revision = reserve_revisions(session, user_id=user_id, count=len(ids))
     merge = BatchMerge(
         now=truncate_to_milliseconds(get_current_time()),
         stored_entries=load_entries(session, user_id=user_id, ids=ids),

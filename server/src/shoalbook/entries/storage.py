@@ -18,16 +18,21 @@ from shoalbook.zones.lookup import select_zone_id
 entry_list_adapter = TypeAdapter(list[EntryInput])
 
 
-def lock_diary(session: Session, *, user_id: UUID) -> int:
-    """Return the user's last revision, and exclude other writers until the transaction ends.
+def reserve_revisions(session: Session, *, user_id: UUID, count: int) -> int:
+    """Reserve `count` revisions, and return the revision that precedes them.
 
-    Revisions therefore commit in order, and a reader's cursor cannot pass an uncommitted one.
+    The user's row stays locked until the transaction ends. Revisions therefore commit in order,
+    and a reader's cursor cannot pass an uncommitted one.
     """
-    query = select(User.entry_revision).where(User.id == user_id).with_for_update(key_share=True)
-    last_revision = session.scalar(query)
+    last_revision = session.connection().scalar(
+        update(User)
+        .where(User.id == user_id)
+        .values(entry_revision=User.entry_revision + count)
+        .returning(User.entry_revision)
+    )
     if last_revision is None:
         raise UnauthorizedError("account_deleted", "The token's account was deleted")
-    return last_revision
+    return last_revision - count
 
 
 def load_entries(session: Session, *, user_id: UUID, ids: Collection[UUID]) -> dict[UUID, Entry]:
@@ -70,14 +75,9 @@ def encode_rows(entries: list[EntryInput]) -> str:
 def write_entries(
     session: Session, *, user_id: UUID, last_revision: int, entries: list[EntryInput]
 ) -> None:
-    """Store `entries`, whose IDs are distinct. `last_revision` comes from `lock_diary`."""
-    if not entries:
-        return
-    connection = session.connection()
-    connection.execute(
-        build_upsert(),
-        {"user_id": user_id, "last_revision": last_revision, "rows": encode_rows(entries)},
-    )
-    connection.execute(
-        update(User).where(User.id == user_id).values(entry_revision=last_revision + len(entries))
-    )
+    """Store `entries`, whose IDs are distinct. `last_revision` comes from `reserve_revisions`."""
+    if entries:
+        session.connection().execute(
+            build_upsert(),
+            {"user_id": user_id, "last_revision": last_revision, "rows": encode_rows(entries)},
+        )
