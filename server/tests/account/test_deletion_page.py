@@ -1,3 +1,5 @@
+import re
+
 import pytest
 
 from tests.support.auth import get_wrong_code, read_latest_code, request_code
@@ -21,6 +23,11 @@ def test_page_lists_what_goes_and_what_stays(client):
     page = client.get("/delete-account").text
     assert "What goes" in page
     assert "Anonymous reports" in page
+
+
+def test_font_that_the_page_names_is_served(client):
+    font_url = re.search(r"url\('(.+?)'\)", client.get("/delete-account").text)[1]
+    assert client.get(font_url).headers["Content-Type"] == "font/ttf"
 
 
 def test_correct_code_closes_the_account(client, mailer, user, disconnected_session_ids):

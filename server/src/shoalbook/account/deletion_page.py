@@ -4,8 +4,9 @@ from pathlib import Path
 from typing import Annotated, Literal
 
 from fastapi import APIRouter, BackgroundTasks, Form, Request
-from fastapi.responses import HTMLResponse
+from fastapi.responses import FileResponse, HTMLResponse
 from fastapi.templating import Jinja2Templates
+from jinja2 import Environment, PackageLoader
 from pydantic import ValidationError
 from sqlalchemy import select
 
@@ -18,14 +19,18 @@ from shoalbook.errors import ApiError
 from shoalbook.users.models import User
 
 router = APIRouter(prefix="/delete-account", include_in_schema=False)
-templates = Jinja2Templates(Path(__file__).parent / "templates")
+templates = Jinja2Templates(
+    env=Environment(loader=PackageLoader("shoalbook.account"), autoescape=True)
+)
 
 FormText = Annotated[str, Form()]
 
+DISPLAY_FONT_PATH = Path(__file__).parent / "fonts" / "Nunito-ExtraBold.ttf"
 PAGE_HEADERS = {
     "Cache-Control": "no-store",
     "Content-Security-Policy": (
-        "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'"
+        "default-src 'none'; font-src 'self'; style-src 'unsafe-inline'; "
+        "form-action 'self'; frame-ancestors 'none'"
     ),
 }
 MESSAGE_BY_ERROR_CODE = {
@@ -57,12 +62,17 @@ def render_step(
         "operator_name": context.settings.operator_name,
         "operator_email": context.settings.operator_email,
     }
-    return templates.TemplateResponse(request, f"{step}.html", values, status, PAGE_HEADERS)
+    return templates.TemplateResponse(request, f"{step}.html.jinja", values, status, PAGE_HEADERS)
 
 
 @router.get("")
 async def show_deletion_page(request: Request, context: Context) -> HTMLResponse:
     return render_step(request, context, "email")
+
+
+@router.get("/display-font.ttf")
+async def get_display_font() -> FileResponse:
+    return FileResponse(DISPLAY_FONT_PATH, media_type="font/ttf")
 
 
 @router.post("")

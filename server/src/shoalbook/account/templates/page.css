@@ -1,3 +1,9 @@
+@font-face {
+  font-family: Nunito;
+  font-weight: 800;
+  font-display: swap;
+  src: url('/delete-account/display-font.ttf');
+}
 :root {
   --primary: #0b6bcb;
   --text: #0b2233;
@@ -106,7 +112,7 @@ button {
   letter-spacing: 0.3em;
   text-align: center;
 }
-.field[aria-invalid="true"] {
+.field[aria-invalid='true'] {
   border-color: var(--danger);
 }
 :focus-visible {
