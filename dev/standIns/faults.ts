@@ -1,4 +1,4 @@
-import { AxiosError, AxiosHeaders } from 'axios';
+import axios, { AxiosError, AxiosHeaders } from 'axios';
 import type { AxiosAdapter, AxiosResponse, InternalAxiosRequestConfig } from 'axios';
 
 /** `droppedReply` lets the server apply the request, and then loses the response. */
@@ -13,7 +13,7 @@ export interface Fault {
 }
 
 export function getRequestUrl(config: InternalAxiosRequestConfig): URL {
-  return new URL(config.url ?? '', config.baseURL);
+  return new URL(axios.getUri(config));
 }
 
 /** Returns "METHOD /path". */
@@ -64,7 +64,7 @@ export async function sendWithFault(
     case 'serverError':
       return settleResponse(config, {
         status: 503,
-        data: { code: 'service_unavailable', message: 'Simulated server error' },
+        data: { code: 'unavailable', message: 'Simulated server error' },
       });
     case 'rateLimited':
       return settleResponse(config, {

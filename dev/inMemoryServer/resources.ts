@@ -1,0 +1,23 @@
+import type { UserProfile } from '@/services/api/generated';
+
+import { createAuthResource } from './auth';
+import { createEntriesResource } from './entries';
+import { createMediaResource } from './media';
+import { createSpeciesResource } from './species';
+import { createUsersResource } from './users';
+import { createZonesResource } from './zones';
+
+/** Each resource has its `routes`, and the state that tests arrange and inspect. */
+export function createResources(user: UserProfile) {
+  const users = createUsersResource(user);
+  const media = createMediaResource();
+  const zones = createZonesResource();
+  return {
+    users,
+    media,
+    zones,
+    auth: createAuthResource(users),
+    entries: createEntriesResource(users, media),
+    species: createSpeciesResource(),
+  };
+}
