@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { TabHeader } from '@/components/common/TabHeader';
+
+export default function TabScreen(): ReactElement {
+  return <TabHeader title="index" subtitle="News from your coast" illustration="dolphin" />;
+}

@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { colors, spacing, tones } from '@/theme';
+
+import { AppText } from './AppText';
+
+export interface FieldProps {
+  label?: string;
+  isRequired?: boolean;
+  hint?: string;
+  error?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The label above an input, and its error or hint below. */
+export function Field({
+  label,
+  isRequired = false,
+  hint,
+  error,
+  style,
+  children,
+}: FieldProps & { children: ReactNode }): ReactElement {
+  return (
+    <View style={[styles.field, style]}>
+      {label !== undefined && (
+        <AppText variant="captionStrong" color={colors.textSecondary} style={styles.text}>
+          {label}
+          {isRequired && (
+            <AppText variant="captionStrong" color={tones.danger.foreground}>
+              {' *'}
+            </AppText>
+          )}
+        </AppText>
+      )}
+      {children}
+      {error !== undefined && (
+        <AppText
+          role="alert"
+          variant="captionStrong"
+          color={tones.danger.foreground}
+          style={styles.text}
+        >
+          {error}
+        </AppText>
+      )}
+      {error === undefined && hint !== undefined && (
+        <AppText variant="caption" color={colors.textSecondary} style={styles.text}>
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  text: { paddingHorizontal: spacing.xxs },
+});

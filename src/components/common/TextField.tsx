@@ -1,0 +1,98 @@
+import type { Icon } from 'phosphor-react-native';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { colors, radii, sizes, spacing, tones, typography } from '@/theme';
+
+import { AppText } from './AppText';
+import { Field, type FieldProps } from './Field';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  label: string;
+  /** Keeps `label` for screen readers only. */
+  isLabelHidden?: boolean;
+  icon?: Icon;
+  unit?: string;
+  trailing?: ReactNode;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  isRequired,
+  hint,
+  error,
+  style,
+  icon: LeadingIcon,
+  unit,
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Field
+      label={isLabelHidden ? undefined : label}
+      isRequired={isRequired}
+      hint={hint}
+      error={error}
+      style={style}
+    >
+      <View
+        style={[styles.frame, isFocused && styles.focused, error !== undefined && styles.invalid]}
+      >
+        {LeadingIcon && <LeadingIcon size={20} color={colors.textSecondary} />}
+        <TextInput
+          aria-label={label}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.primaryMuted}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multiline]}
+          {...inputProps}
+        />
+        {unit !== undefined && <AppText color={colors.textSecondary}>{unit}</AppText>}
+        {trailing}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    minHeight: sizes.input,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.sm,
+    borderWidth: 2,
+    borderColor: colors.border,
+    borderRadius: radii.input,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.borderFocused },
+  invalid: { borderColor: tones.danger.foreground },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingHorizontal: 2,
+    paddingVertical: spacing.sm,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+    // The frame's border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 104, lineHeight: typography.body.lineHeight, textAlignVertical: 'top' },
+});

@@ -1,0 +1,10 @@
+import { router } from 'expo-router';
+
+/** A screen that was opened by a link has nothing behind it, and goes to the map. */
+export function navigateBack(): void {
+  if (router.canGoBack()) {
+    router.back();
+  } else {
+    router.replace('/');
+  }
+}

@@ -1,0 +1,15 @@
+import type { ApiClient } from './client';
+import { getProfile, updateProfile, type ProfileUpdate, type UserProfile } from './generated';
+
+export async function fetchProfile(client: ApiClient): Promise<UserProfile> {
+  const { data } = await getProfile({ client });
+  return data;
+}
+
+export async function sendProfileChanges(
+  client: ApiClient,
+  changes: ProfileUpdate,
+): Promise<UserProfile> {
+  const { data } = await updateProfile({ client, body: changes });
+  return data;
+}

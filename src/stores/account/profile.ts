@@ -1,0 +1,98 @@
+import { z } from 'zod';
+import type { StoreApi } from 'zustand/vanilla';
+
+import {
+  applyProfileChanges,
+  profileChangesSchema,
+  profileSchema,
+  type Profile,
+  type ProfileChanges,
+} from '@/lib/profile';
+import { renewSession } from '@/services/api/auth';
+import { fetchProfile, sendProfileChanges } from '@/services/api/profile';
+import type { KeyValueStorage } from '@/services/device/storage';
+import { readValue, writeValue } from '@/services/storage/storedFormat';
+import { createStoredValue } from '@/services/storage/storedValue';
+import { createRetryingTask, type RetryingTask } from '@/services/sync/retryingTask';
+
+import type { AccountContext } from './accountContext';
+import type { Credentials } from './credentials';
+
+const PROFILE_KEY = 'profile';
+/** Rare, because a renewal writes a row of the user's, perhaps just as a queued report is sent. */
+const TOKEN_RENEWAL_INTERVAL_MS = 7 * 24 * 3_600_000;
+
+const profileStateSchema = z.object({
+  /** The server's profile with `pendingChanges` applied. */
+  profile: profileSchema,
+  pendingChanges: profileChangesSchema.nullable(),
+  tokenIssuedAt: z.number(),
+});
+
+type ProfileState = z.infer<typeof profileStateSchema>;
+
+export interface ProfileStore {
+  store: StoreApi<ProfileState>;
+  /** Takes effect at once, also offline, and reaches the server when it can. */
+  updateProfile(changes: ProfileChanges): Promise<void>;
+  /** Sends pending changes, renews the token when that is due, and fetches the profile. */
+  syncTask: RetryingTask;
+}
+
+export function readProfileState(storage: KeyValueStorage): Promise<ProfileState | undefined> {
+  return readValue(storage, PROFILE_KEY, profileStateSchema);
+}
+
+export function writeInitialProfile(storage: KeyValueStorage, profile: Profile): Promise<void> {
+  const state: ProfileState = { profile, pendingChanges: null, tokenIssuedAt: Date.now() };
+  return writeValue(storage, PROFILE_KEY, state);
+}
+
+export async function openProfileStore(
+  { client, storage, canSync }: AccountContext,
+  credentials: Credentials,
+): Promise<ProfileStore> {
+  const defaultValue = await readProfileState(storage);
+  if (!defaultValue) {
+    throw new Error(`Storage key ${PROFILE_KEY} of the signed-in account is missing`);
+  }
+  const state = createStoredValue({
+    storage,
+    key: PROFILE_KEY,
+    schema: profileStateSchema,
+    defaultValue,
+  });
+
+  async function syncProfile(): Promise<void> {
+    const { pendingChanges: sentChanges, tokenIssuedAt } = state.store.getState();
+    const serverProfile = await (sentChanges
+      ? sendProfileChanges(client, sentChanges)
+      : fetchProfile(client));
+    await state.update((current) => {
+      const pendingChanges = current.pendingChanges === sentChanges ? null : current.pendingChanges;
+      return {
+        ...current,
+        pendingChanges,
+        profile: applyProfileChanges(serverProfile, pendingChanges ?? {}),
+      };
+    });
+    if (Date.now() - tokenIssuedAt > TOKEN_RENEWAL_INTERVAL_MS) {
+      await credentials.replaceToken((await renewSession(client)).token);
+      await state.update((current) => ({ ...current, tokenIssuedAt: Date.now() }));
+    }
+  }
+
+  const syncTask = createRetryingTask({ run: syncProfile, canRun: canSync });
+  return {
+    store: state.store,
+    syncTask,
+    updateProfile: async (changes) => {
+      await state.update((current) => ({
+        ...current,
+        profile: applyProfileChanges(current.profile, changes),
+        pendingChanges: { ...current.pendingChanges, ...changes },
+      }));
+      void syncTask.requestRun();
+    },
+  };
+}
