@@ -71,8 +71,12 @@ module.exports = defineConfig([
     },
   },
   {
-    // Playwright's fixtures call a function named `use`, which is not React's.
+    // Playwright's fixtures destructure their first parameter, and their `use` is not React's.
     files: ['e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: {
+      'no-empty-pattern': 'off',
+      'react-hooks/rules-of-hooks': 'off',
+      'expo/no-env-var-destructuring': 'off',
+    },
   },
 ]);

@@ -1,4 +1,4 @@
-import axios from 'axios';
+import { create as createAxios } from 'axios';
 
 import { createInMemoryServer } from '.';
 import { SAMPLE_PHOTO } from '../standIns/pickers';
@@ -7,7 +7,7 @@ import { createStoredEntry } from './entries';
 
 function createClient() {
   const server = createInMemoryServer();
-  const client = axios.create({
+  const client = createAxios({
     adapter: server.httpAdapter,
     baseURL: 'https://api.shoalbook.test',
     headers: { Authorization: `Bearer ${FIXED_TOKEN}` },

@@ -1,0 +1,29 @@
+import type { Adapters } from '@/services/device/adapters';
+
+import { usePreviewState } from '../state';
+import { files } from './files';
+import { location } from './location';
+import { connectSocket, httpAdapter, network } from './network';
+import { notifier } from './notifier';
+import { documentPicker, photoPicker } from './pickers';
+import { PreviewDatePicker } from './PreviewDatePicker';
+import { PreviewMapView } from './PreviewMapView';
+import { storage, tokenStore } from './storage';
+import { system } from './system';
+
+export const adapters: Adapters = {
+  apiUrl: usePreviewState.getState().apiUrl,
+  httpAdapter,
+  connectSocket,
+  network,
+  storage,
+  tokenStore,
+  location,
+  notifier,
+  photoPicker,
+  documentPicker,
+  files,
+  system,
+  MapView: PreviewMapView,
+  DatePicker: PreviewDatePicker,
+};
