@@ -4,7 +4,7 @@ import type { SocketConnector } from './network';
 
 const INITIAL_DELAY_MS = 1_000;
 const MAX_DELAY_MS = 30_000;
-const TOKEN_ERROR_CODES = ['invalid_token'];
+const TOKEN_ERROR_CODES = ['invalid_token', 'account_deleted'];
 
 export const connectSocket: SocketConnector = ({ url, token }) => {
   const socket = io(url, {

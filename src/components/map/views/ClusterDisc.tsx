@@ -12,7 +12,8 @@ export function formatClusterLabel(count: number): string {
 
 export function ClusterDisc({ count }: { count: number }): ReactElement {
   return (
-    <View style={styles.container}>
+    // Not flattened, because a native marker takes its size from its first child view.
+    <View collapsable={false} style={styles.container}>
       <View style={styles.halo} />
       <View style={styles.disc}>
         <Text allowFontScaling={false} selectable={false} style={styles.count}>

@@ -19,26 +19,22 @@ import {
   getViewportBounds,
   unprojectFromScreen,
   type Point,
-  type Size,
 } from '@/lib/mapViewport';
 import type { MapMarker, MapViewProps } from '@/services/device/mapView';
 
 import { DraggablePin } from './DraggablePin';
 import { createMapCamera } from './mapCamera';
-import { MapFrame } from './MapFrame';
+import { MapFrame, NO_ITEMS, type MeasuredMapProps } from './MapFrame';
 import { createMoveGestures, createTapGestures } from './mapGestures';
 import { MarkerLayer } from './MarkerLayer';
 import { ScaleBar } from './ScaleBar';
 import { ShapeLayer } from './ShapeLayer';
-import { useRequestedBounds } from './useRequestedBounds';
-import { findTopZone, selectVisibleZones } from './visibleZones';
+import { dispatchMapTap, selectVisibleZones } from './visibleZones';
 
 export interface PlainMapViewProps extends MapViewProps {
   /** GeoJSON MultiPolygon coordinates. Where no land is in view, a graticule is drawn. */
   land?: number[][][][];
 }
-
-const NO_ITEMS = [] as const;
 
 function PlainMap({
   size,
@@ -54,7 +50,7 @@ function PlainMap({
   onBoundsChange,
   onZonePress,
   onMarkersPress,
-}: PlainMapViewProps & { size: Size; requestedBounds: Bounds | null }): ReactElement {
+}: MeasuredMapProps & Pick<PlainMapViewProps, 'land'>): ReactElement {
   const isMotionReduced = useReducedMotion();
   const [camera] = useState(() =>
     createMapCamera(fitViewport(requestedBounds ?? initialBounds, size), isMotionReduced),
@@ -93,13 +89,7 @@ function PlainMap({
   );
 
   function handleTap(point: Point): void {
-    const coordinates = unprojectFromScreen(point, current);
-    if (onPinChange) {
-      onPinChange(coordinates);
-      return;
-    }
-    const zone = findTopZone(visibleZones, coordinates);
-    if (zone) onZonePress?.(zone.id);
+    dispatchMapTap(unprojectFromScreen(point, current), visibleZones, { onPinChange, onZonePress });
   }
 
   const { translateX, translateY, scale } = getLayerTransform(drawn, current);
@@ -136,15 +126,12 @@ function PlainMap({
 }
 
 /** A map that needs no tiles, no key and no network. */
-export function PlainMapView({ ref, ...props }: PlainMapViewProps): ReactElement {
-  const requestedBounds = useRequestedBounds(ref);
+export function PlainMapView({ land, ...props }: PlainMapViewProps): ReactElement {
   return (
     <MapFrame
-      accessibilityLabel={props.accessibilityLabel}
-      isInteractive={props.isInteractive ?? true}
-    >
-      {(size) => <PlainMap {...props} size={size} requestedBounds={requestedBounds} />}
-    </MapFrame>
+      {...props}
+      renderMap={(measuredProps) => <PlainMap {...measuredProps} land={land} />}
+    />
   );
 }
 
