@@ -54,7 +54,7 @@ async function startDevelopment(): Promise<void> {
 
   console.log(`
   Preview      http://localhost:${PORTS.preview}
-  API          http://localhost:${PORTS.api}/docs
+  API          http://localhost:${PORTS.api}
   Phone        open http://${networkAddress}:${PORTS.metro} in a development build; it calls ${phoneApiUrl}
   Test logins  ${Object.values(TEST_LOGINS).join(', ')}
 

@@ -4,7 +4,7 @@ const MEGABYTE = 1024 * 1024;
 /** Android writes a larger value, and then cannot read it. */
 export const READ_LIMIT_BYTES = 2 * MEGABYTE;
 /** `AsyncStorage_db_size_in_MB` in app.config.ts. */
-export const CAPACITY_BYTES = 200 * MEGABYTE;
+export const CAPACITY_BYTES = 512 * MEGABYTE;
 
 /** `true` fails every key, and a pattern fails the keys that match it. */
 export type KeyFilter = boolean | RegExp;

@@ -27,6 +27,8 @@ export class Phone {
       },
       { key: PREVIEW_STATE_KEY, value: storedState },
     );
+    // Against a running Metro, saving a file would otherwise reload the page in mid-test.
+    await this.page.routeWebSocket(/\/(hot|message)$/, () => {});
     await this.page.goto(url);
     await this.waitForControls();
   }
