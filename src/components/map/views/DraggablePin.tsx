@@ -1,20 +1,23 @@
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { useState, type ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
 
 import { formatCoordinates, type Coordinates } from '@/lib/coordinates';
-import { projectToScreen, unprojectFromScreen, type Point, type Viewport } from '@/lib/mapViewport';
-import { sizes } from '@/theme';
+import { projectToScreen, unprojectFromScreen, type Point } from '@/lib/mapViewport';
+import { colors, sizes } from '@/theme';
 
-import { pinImage } from './markerImages';
+import type { MapCamera } from './mapCamera';
 
 interface DraggablePinProps {
   pin: Coordinates;
-  viewport: Viewport;
+  camera: MapCamera;
   onChange: ((pin: Coordinates) => void) | undefined;
 }
 
-export function DraggablePin({ pin, viewport, onChange }: DraggablePinProps): ReactElement {
+export function DraggablePin({ pin, camera, onChange }: DraggablePinProps): ReactElement {
+  const viewport = useStore(camera).current;
   const [dragOffset, setDragOffset] = useState<Point>([0, 0]);
   const [x, y] = projectToScreen(pin, viewport);
 
@@ -22,7 +25,6 @@ export function DraggablePin({ pin, viewport, onChange }: DraggablePinProps): Re
     .withTestId('pin-drag')
     .enabled(onChange !== undefined)
     .runOnJS(true)
-    // Below the map's threshold, so that a drag that starts on the pin never pans the map.
     .minDistance(0)
     .onUpdate(({ translationX, translationY }) => setDragOffset([translationX, translationY]))
     .onEnd(({ translationX, translationY }, isCompleted) => {
@@ -39,17 +41,15 @@ export function DraggablePin({ pin, viewport, onChange }: DraggablePinProps): Re
         accessibilityLabel={`Pin at ${formatCoordinates(pin)}`}
         style={[styles.pin, { left: x + dragOffset[0], top: y + dragOffset[1] }]}
       >
-        <View style={styles.artwork}>
-          <Image source={pinImage} style={styles.image} />
-        </View>
+        <MapPinIcon size={sizes.touchTarget} weight="fill" color={colors.text} />
       </View>
     </GestureDetector>
   );
 }
 
+/** The icon's tip is at y = 240 of its 256 units. */
+const TIP_OFFSET = (sizes.touchTarget * 240) / 256;
+
 const styles = StyleSheet.create({
-  // The pin's tip is the middle of the image's bottom edge.
-  pin: { position: 'absolute', marginLeft: -sizes.touchTarget / 2, marginTop: -sizes.touchTarget },
-  artwork: { pointerEvents: 'none' },
-  image: { width: sizes.touchTarget, height: sizes.touchTarget },
+  pin: { position: 'absolute', marginLeft: -sizes.touchTarget / 2, marginTop: -TIP_OFFSET },
 });

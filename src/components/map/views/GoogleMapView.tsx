@@ -28,7 +28,7 @@ import { dispatchMapTap, selectVisibleZones } from './visibleZones';
 /** Keeps clipped polygon edges under 180°; Google draws longer ones the other way round. */
 const MIN_ZOOM = 3;
 /** The library clusters one zoom level out and mounts four times the view's area. */
-const CLUSTER_RADIUS_PX = 48;
+const CLUSTER_RADIUS_PX = 56;
 
 function GoogleMap({
   size,

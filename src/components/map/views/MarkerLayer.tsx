@@ -1,14 +1,14 @@
 import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
-import { Image, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { Illustration } from '@/components/common/Illustration';
 import type { Coordinates } from '@/lib/coordinates';
 import { createMarkerIndex, listClusterMarkers, selectVisibleMarkers } from '@/lib/mapClusters';
 import { projectToScreen, type Viewport } from '@/lib/mapViewport';
 import type { MapMarker } from '@/services/device/mapView';
-import { sizes } from '@/theme';
+import { colors, radii, shadows, sizes, speciesGroupColors } from '@/theme';
 
 import { CLUSTER_SIZE, ClusterDisc, formatClusterLabel } from './ClusterDisc';
-import { positionImage, speciesMarkerImages } from './markerImages';
 
 interface MarkerLayerProps {
   viewport: Viewport;
@@ -60,7 +60,9 @@ export const MarkerLayer = memo(function MarkerLayer({
           frame={getFrame(marker, sizes.touchTarget, viewport)}
           onPress={() => onPress([marker])}
         >
-          <Image source={speciesMarkerImages[marker.group]} style={styles.image} />
+          <View style={[styles.ring, { backgroundColor: speciesGroupColors[marker.group] }]}>
+            <Illustration name={marker.group} size={32} />
+          </View>
         </MarkerButton>
       ))}
       {visible.clusters.map((cluster) => (
@@ -80,7 +82,8 @@ export const MarkerLayer = memo(function MarkerLayer({
           accessibilityLabel="Your position"
           style={[getFrame(position, sizes.touchTarget, viewport), styles.artwork]}
         >
-          <Image source={positionImage} style={styles.image} />
+          <View style={styles.halo} />
+          <View style={styles.dot} />
         </View>
       ) : null}
     </>
@@ -88,7 +91,31 @@ export const MarkerLayer = memo(function MarkerLayer({
 });
 
 const styles = StyleSheet.create({
-  artwork: { pointerEvents: 'none' },
-  image: { width: sizes.touchTarget, height: sizes.touchTarget },
+  artwork: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  ring: {
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    borderWidth: 3,
+    borderColor: colors.surface,
+    boxShadow: shadows.subtle,
+  },
+  halo: {
+    position: 'absolute',
+    inset: 6,
+    borderRadius: radii.round,
+    backgroundColor: colors.primary,
+    opacity: 0.22,
+  },
+  dot: {
+    width: 20,
+    height: 20,
+    borderRadius: radii.round,
+    borderWidth: 3,
+    borderColor: colors.surface,
+    backgroundColor: colors.primary,
+  },
   pressed: { transform: [{ scale: 0.9 }] },
 });

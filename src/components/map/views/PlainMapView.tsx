@@ -13,15 +13,10 @@ import { useStore } from 'zustand';
 
 import type { Bounds } from '@/lib/coordinates';
 import { getExpandedViewport } from '@/lib/mapClusters';
-import {
-  fitViewport,
-  getLayerTransform,
-  getViewportBounds,
-  unprojectFromScreen,
-  type Point,
-} from '@/lib/mapViewport';
+import { fitViewport, getViewportBounds, unprojectFromScreen, type Point } from '@/lib/mapViewport';
 import type { MapMarker, MapViewProps } from '@/services/device/mapView';
 
+import { CameraLayer } from './CameraLayer';
 import { DraggablePin } from './DraggablePin';
 import { createMapCamera } from './mapCamera';
 import { MapFrame, NO_ITEMS, type MeasuredMapProps } from './MapFrame';
@@ -55,7 +50,8 @@ function PlainMap({
   const [camera] = useState(() =>
     createMapCamera(fitViewport(requestedBounds ?? initialBounds, size), isMotionReduced),
   );
-  const { current, drawn, settled } = useStore(camera);
+  const drawn = useStore(camera, (state) => state.drawn);
+  const settled = useStore(camera, (state) => state.settled);
   const visibleZones = useMemo(() => selectVisibleZones(zones, drawn), [zones, drawn]);
   const moveGestures = useMemo(
     () => createMoveGestures(camera, isInteractive),
@@ -79,7 +75,7 @@ function PlainMap({
 
   const handleMarkersPress = useCallback(
     (pressedMarkers: MapMarker[]) => {
-      if (moveGestures.hasMoved()) return;
+      if (moveGestures.isTapSuppressed()) return;
       const state = camera.getState();
       const expandedViewport = getExpandedViewport(pressedMarkers, state.current);
       if (expandedViewport) state.animateTo(expandedViewport);
@@ -89,38 +85,36 @@ function PlainMap({
   );
 
   function handleTap(point: Point): void {
-    dispatchMapTap(unprojectFromScreen(point, current), visibleZones, { onPinChange, onZonePress });
+    if (moveGestures.isTapSuppressed()) return;
+    dispatchMapTap(unprojectFromScreen(point, camera.getState().current), visibleZones, {
+      onPinChange,
+      onZonePress,
+    });
   }
-
-  const { translateX, translateY, scale } = getLayerTransform(drawn, current);
-  const layerStyle = [
-    StyleSheet.absoluteFill,
-    { transform: [{ translateX }, { translateY }, { scale }] },
-  ];
 
   return (
     // A map inside a Modal is outside the app's gesture root on Android.
     <GestureHandlerRootView>
       <GestureDetector gesture={moveGestures.gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <View aria-hidden style={[layerStyle, styles.shapes]}>
+          <CameraLayer aria-hidden camera={camera} style={styles.shapes}>
             <ShapeLayer viewport={drawn} visibleZones={visibleZones} land={land} />
-          </View>
+          </CameraLayer>
           <GestureDetector gesture={createTapGestures(camera, isInteractive, handleTap)}>
             <View collapsable={false} style={StyleSheet.absoluteFill} />
           </GestureDetector>
-          <View style={[layerStyle, styles.markers]}>
+          <CameraLayer camera={camera} style={styles.markers}>
             <MarkerLayer
               viewport={drawn}
               markers={markers}
               position={position}
               onPress={handleMarkersPress}
             />
-          </View>
-          {pin ? <DraggablePin pin={pin} viewport={current} onChange={onPinChange} /> : null}
-          {isInteractive ? <ScaleBar viewport={current} /> : null}
+          </CameraLayer>
         </View>
       </GestureDetector>
+      {pin ? <DraggablePin pin={pin} camera={camera} onChange={onPinChange} /> : null}
+      {isInteractive ? <ScaleBar camera={camera} /> : null}
     </GestureHandlerRootView>
   );
 }

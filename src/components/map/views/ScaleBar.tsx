@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { getScaleBar } from '@/lib/mapScale';
-import type { Viewport } from '@/lib/mapViewport';
 import { colors, sizes, spacing, typography } from '@/theme';
 
-export function ScaleBar({ viewport }: { viewport: Viewport }): ReactElement {
-  const { widthPx, label } = getScaleBar(viewport);
+import type { MapCamera } from './mapCamera';
+
+export function ScaleBar({ camera }: { camera: MapCamera }): ReactElement {
+  const { widthPx, label } = getScaleBar(useStore(camera).current);
   return (
     <View
       accessible

@@ -22,8 +22,8 @@ function Graticule({ viewport }: { viewport: Viewport }): ReactElement {
   const { meridians, parallels } = getGraticule(viewport);
   const right = viewport.width + OVERSCAN_PX;
   const bottom = viewport.height + OVERSCAN_PX;
-  // Meridians are labelled at mid-height, because screens cover the top and bottom with controls.
-  const labelY = viewport.height / 2;
+  // Meridians are labelled below the pin and the position, but above the screens' buttons.
+  const labelY = viewport.height * 0.72;
   return (
     <>
       {meridians.map(({ offset, label }) => (
@@ -65,6 +65,7 @@ export const ShapeLayer = memo(function ShapeLayer({
       viewBox={`${-OVERSCAN_PX} ${-OVERSCAN_PX} ${width} ${height}`}
       style={styles.canvas}
     >
+      {landPolygons.length === 0 ? <Graticule viewport={viewport} /> : null}
       {visibleZones.map(({ zone, screenPolygons }) => (
         <Path
           key={zone.id}
@@ -88,9 +89,7 @@ export const ShapeLayer = memo(function ShapeLayer({
           strokeWidth={1.25}
           strokeLinejoin="round"
         />
-      ) : (
-        <Graticule viewport={viewport} />
-      )}
+      ) : null}
     </Svg>
   );
 });

@@ -13,19 +13,27 @@ const FLING_SECONDS = 0.11;
 
 export interface MoveGestures {
   gesture: ComposedGesture;
-  /** Whether the latest touch moved the map, in which case it is not a press on a marker. */
-  hasMoved(): boolean;
+  /** Whether a tap or press that arrives now belongs to a touch that moves the map. */
+  isTapSuppressed(): boolean;
 }
 
 /** Drag to pan, pinch to zoom, and tap then drag vertically to zoom with one hand. */
 export function createMoveGestures(camera: MapCamera, isEnabled: boolean): MoveGestures {
   const { moveTo, settleAt, animateTo, stopAnimation } = camera.getState();
-  let lastTouch = { x: 0, y: 0, time: 0 };
-  let isZoomDrag = false;
-  let hasMoved = false;
+  // An object, because the worklets Babel plugin copies the variables that gesture callbacks use.
+  const state = {
+    lastTouch: { x: 0, y: 0, time: 0 },
+    isZoomDrag: false,
+    hasMoved: false,
+    isTouching: false,
+  };
+
+  function isLastTouchRecent(): boolean {
+    return Date.now() - state.lastTouch.time < DOUBLE_TAP_DELAY_MS;
+  }
 
   function startMove(): void {
-    hasMoved = true;
+    state.hasMoved = true;
     stopAnimation();
   }
 
@@ -36,28 +44,33 @@ export function createMoveGestures(camera: MapCamera, isEnabled: boolean): MoveG
     .minDistance(TAP_SLOP_PX)
     .averageTouches(true)
     .onBegin(({ x, y }) => {
-      isZoomDrag =
-        !hasMoved &&
-        Date.now() - lastTouch.time < DOUBLE_TAP_DELAY_MS &&
-        Math.hypot(x - lastTouch.x, y - lastTouch.y) < DOUBLE_TAP_DISTANCE_PX;
-      hasMoved = false;
+      state.isZoomDrag =
+        !state.hasMoved &&
+        isLastTouchRecent() &&
+        Math.hypot(x - state.lastTouch.x, y - state.lastTouch.y) < DOUBLE_TAP_DISTANCE_PX;
+      state.hasMoved = false;
+      state.isTouching = true;
     })
     .onStart(startMove)
     .onChange(({ changeX, changeY }) => {
       const { current } = camera.getState();
       moveTo(
-        isZoomDrag
-          ? zoomViewport(current, changeY / DRAG_PX_PER_ZOOM_LEVEL, [lastTouch.x, lastTouch.y])
+        state.isZoomDrag
+          ? zoomViewport(current, changeY / DRAG_PX_PER_ZOOM_LEVEL, [
+              state.lastTouch.x,
+              state.lastTouch.y,
+            ])
           : panViewport(current, changeX, changeY),
       );
     })
     .onEnd(({ velocityX, velocityY }) => {
       const { current } = camera.getState();
-      if (isZoomDrag) settleAt(current);
+      if (state.isZoomDrag) settleAt(current);
       else animateTo(panViewport(current, velocityX * FLING_SECONDS, velocityY * FLING_SECONDS));
     })
     .onFinalize(({ x, y }) => {
-      lastTouch = { x, y, time: Date.now() };
+      state.lastTouch = { x, y, time: Date.now() };
+      state.isTouching = false;
     });
 
   const pinch = Gesture.Pinch()
@@ -70,7 +83,11 @@ export function createMoveGestures(camera: MapCamera, isEnabled: boolean): MoveG
     })
     .onEnd(() => settleAt(camera.getState().current));
 
-  return { gesture: Gesture.Simultaneous(pan, pinch), hasMoved: () => hasMoved };
+  return {
+    gesture: Gesture.Simultaneous(pan, pinch),
+    isTapSuppressed: () =>
+      (state.hasMoved || state.isZoomDrag) && (state.isTouching || isLastTouchRecent()),
+  };
 }
 
 function createTap(isEnabled: boolean): TapGesture {

@@ -1,0 +1,20 @@
+import * as Haptics from 'expo-haptics';
+import { AppState } from 'react-native';
+
+import { systemServices } from './systemServices';
+
+jest.mock('expo-haptics');
+
+test('the inactive state of iOS is not a move to the background', () => {
+  const listener = jest.fn();
+  systemServices.subscribeToAppState(listener);
+  const [, emitState] = AppState.addEventListener.mock.lastCall;
+  for (const state of ['inactive', 'active', 'inactive', 'background', 'active']) emitState(state);
+  expect(listener.mock.calls).toEqual([[false], [true]]);
+});
+
+test('a warning haptic uses the warning feedback', () => {
+  Haptics.notificationAsync.mockResolvedValue();
+  systemServices.playHaptic('warning');
+  expect(Haptics.notificationAsync).toHaveBeenCalledWith('warning');
+});
