@@ -2,6 +2,7 @@ import type { UserProfile } from '@/services/api/generated';
 
 import { createAuthResource } from './auth';
 import { createEntriesResource } from './entries';
+import { createEventsResource } from './events';
 import { createMediaResource } from './media';
 import { createSpeciesResource } from './species';
 import { createUsersResource } from './users';
@@ -18,6 +19,7 @@ export function createResources(user: UserProfile) {
     zones,
     auth: createAuthResource(users),
     entries: createEntriesResource(users, media),
+    events: createEventsResource(),
     species: createSpeciesResource(),
   };
 }
