@@ -4,6 +4,7 @@ import { createAuthResource } from './auth';
 import { createEntriesResource } from './entries';
 import { createEventsResource } from './events';
 import { createMediaResource } from './media';
+import { createProjectsResource } from './projects';
 import { createSpeciesResource } from './species';
 import { createUsersResource } from './users';
 import { createZonesResource } from './zones';
@@ -20,6 +21,7 @@ export function createResources(user: UserProfile) {
     auth: createAuthResource(users),
     entries: createEntriesResource(users, media),
     events: createEventsResource(),
+    projects: createProjectsResource(),
     species: createSpeciesResource(),
   };
 }

@@ -13,6 +13,7 @@ import { openDiary, type Diary } from './diary';
 import { openDrafts, type Drafts } from './drafts';
 import { deleteUnusedPhotoFiles } from './localData';
 import { openProfileStore, type ProfileStore } from './profile';
+import { openProjects, type Projects } from './projects';
 import { openQueryCache } from './queryCache';
 
 /** Everything that belongs to the signed-in user. */
@@ -25,6 +26,7 @@ export interface Account {
   profile: ProfileStore;
   drafts: Drafts;
   diary: Diary;
+  projects: Projects;
   outbox: Outbox;
   /** Sends all that waits and refreshes all that is old. Never rejects. */
   syncEverything(): Promise<void>;
@@ -72,12 +74,14 @@ export async function openAccount({
   const profile = await openProfileStore(context, credentials);
   const drafts = await openDrafts(storage);
   const diary = await openDiary(context);
-  const channels = [diary.channel];
+  const projects = await openProjects(context);
+  const channels = [diary.channel, projects.channel];
   const queryCache = await openQueryCache(storage);
   const outbox = createOutbox({ channels, client, photoDirectory, canSync });
   const refreshTasks = [
     profile.syncTask,
     diary.photoTask,
+    projects.refreshTask,
     createRetryingTask({ run: () => phone.speciesCatalog.refreshIfOld(client), canRun: canSync }),
   ];
 
@@ -118,6 +122,7 @@ export async function openAccount({
     profile,
     drafts,
     diary,
+    projects,
     outbox,
     syncEverything,
     close: async () => {
