@@ -18,7 +18,7 @@ export function formatCoordinates({ lat, lng }: Coordinates): string {
   return `${latitude}, ${longitude}`;
 }
 
-function wrapLongitude(lng: number): number {
+export function wrapLongitude(lng: number): number {
   return ((lng + 540) % 360) - 180;
 }
 

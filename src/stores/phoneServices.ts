@@ -7,6 +7,7 @@ import { createConnectivity, type Connectivity } from './connectivity';
 import { createPosition, type Position } from './position';
 import { createSpeciesCatalog, type SpeciesCatalog } from './speciesCatalog';
 import { createToasts, type Toasts } from './toasts';
+import { createZones, type Zones } from './zones';
 
 /** What exists once for the phone, whoever is signed in. */
 export interface PhoneServices {
@@ -17,6 +18,7 @@ export interface PhoneServices {
   position: Position;
   toasts: Toasts;
   speciesCatalog: SpeciesCatalog;
+  zones: Zones;
   answeredPermissionSteps: StoredValue<PermissionStep[]>;
   loadStoredData(): Promise<void>;
 }
@@ -25,6 +27,7 @@ export function createPhoneServices(adapters: Adapters): PhoneServices {
   const { apiUrl, httpAdapter, storage } = adapters;
   const connectivity = createConnectivity(adapters);
   const speciesCatalog = createSpeciesCatalog(storage);
+  const zones = createZones(storage);
   const answeredPermissionSteps = createStoredValue({
     storage,
     key: 'answeredPermissionSteps',
@@ -42,9 +45,10 @@ export function createPhoneServices(adapters: Adapters): PhoneServices {
     position: createPosition(adapters.location, connectivity),
     toasts: createToasts(adapters.system),
     speciesCatalog,
+    zones,
     answeredPermissionSteps,
     loadStoredData: async () => {
-      await Promise.all([speciesCatalog.load(), answeredPermissionSteps.load()]);
+      await Promise.all([speciesCatalog.load(), zones.load(), answeredPermissionSteps.load()]);
     },
   };
 }

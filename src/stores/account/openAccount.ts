@@ -83,6 +83,14 @@ export async function openAccount({
     diary.photoTask,
     projects.refreshTask,
     createRetryingTask({ run: () => phone.speciesCatalog.refreshIfOld(client), canRun: canSync }),
+    createRetryingTask({
+      run: () => phone.zones.refreshIfOld(client),
+      canRun: canSync,
+      getNextRunTime: (runStartTime) => {
+        const expiryTime = phone.zones.getExpiryTime();
+        return expiryTime > runStartTime ? expiryTime : Infinity;
+      },
+    }),
   ];
 
   // Only now is no photo held by an open form or an Undo. A failure costs only disk space.
