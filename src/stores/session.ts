@@ -1,79 +1,95 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { hasErrorCode, isUnreachable } from '@/lib/errors';
+import { requestAccountDeletion } from '@/services/api/account';
 import { revokeSession } from '@/services/api/auth';
 import { createApiClient } from '@/services/api/client';
 import type { SessionResponse } from '@/services/api/generated';
-import { createAccountStorage } from '@/services/storage/accountStorage';
 import { createSerialQueue } from '@/services/storage/serialQueue';
 import { createStoredValue } from '@/services/storage/storedValue';
 
-import { deleteAllLocalData, deleteSyncedLocalData } from './account/localData';
+import { deleteAllLocalData, deleteSyncedLocalData, prepareLocalData } from './account/localData';
 import { openAccount, type Account } from './account/openAccount';
-import { writeInitialProfile } from './account/profile';
+import { createCodeRequestStore, type CodeRequestStore } from './codeRequest';
 import type { PhoneServices } from './phoneServices';
 
 const storedSessionSchema = z.object({
   userId: z.string().nullable(),
-  /** Stays until the wipe has finished, so that a kill cannot leave data behind. */
-  pendingWipe: z.object({ userId: z.string(), keepsUnsentWork: z.boolean() }).nullable(),
+  /** Each stays until its wipe has finished, so that a kill cannot leave data behind. */
+  pendingWipes: z.array(z.object({ userId: z.string(), keepsUnsentWork: z.boolean() })),
 });
 
 export interface SessionState {
   /** `unreadable` means that storage failed; nothing is written until `restore` succeeds. */
   status: 'loading' | 'unreadable' | 'ready';
   account: Account | null;
+  /** The account that was open has been deleted, here or on another phone. */
+  wasAccountDeleted: boolean;
 }
 
 export interface Session {
   store: StoreApi<SessionState>;
+  codeRequest: CodeRequestStore;
   /** Opens what the phone has stored. Never rejects. */
   restore(): Promise<void>;
   /** Also renews the expired session of the open account. */
   signIn(response: SessionResponse): Promise<void>;
   /** Keeps unsent work for the account's next sign-in, and wipes the rest. */
   signOut(): Promise<void>;
-  /** Wipes everything of an account that the server has deleted. */
-  removeDeletedAccount(userId: string): Promise<void>;
+  /** Asks the server to delete the open account, then wipes all that the phone has of it. */
+  deleteAccount(): Promise<void>;
 }
 
 export function createSession(phone: PhoneServices): Session {
   const { adapters } = phone;
-  const store = createStore<SessionState>(() => ({ status: 'loading', account: null }));
+  const store = createStore<SessionState>(() => ({
+    status: 'loading',
+    account: null,
+    wasAccountDeleted: false,
+  }));
   const storedSession = createStoredValue({
     storage: adapters.storage,
     key: 'session',
     schema: storedSessionSchema,
-    defaultValue: { userId: null, pendingWipe: null },
+    defaultValue: { userId: null, pendingWipes: [] },
   });
+  const codeRequest = createCodeRequestStore(phone);
   const enqueue = createSerialQueue();
 
-  async function finishPendingWipe(): Promise<void> {
-    const { pendingWipe } = storedSession.store.getState();
-    if (pendingWipe) {
-      await adapters.tokenStore.deleteToken();
-      await (pendingWipe.keepsUnsentWork ? deleteSyncedLocalData : deleteAllLocalData)(
-        adapters,
-        pendingWipe.userId,
-      );
-      await adapters.files.deleteSharedFiles();
-      await storedSession.update((current) => ({ ...current, pendingWipe: null }));
+  /** A wipe that fails stays pending for the next start, and locks nobody out meanwhile. */
+  async function runPendingWipes(): Promise<void> {
+    for (const wipe of storedSession.store.getState().pendingWipes) {
+      const deleteLocalData = wipe.keepsUnsentWork ? deleteSyncedLocalData : deleteAllLocalData;
+      const isSignedOut = storedSession.store.getState().userId === null;
+      const results = await Promise.allSettled([
+        isSignedOut && adapters.tokenStore.deleteToken(),
+        deleteLocalData(adapters, wipe.userId),
+        adapters.files.deleteSharedFiles(),
+      ]);
+      if (results.every(({ status }) => status === 'fulfilled')) {
+        await storedSession.update((current) => ({
+          ...current,
+          pendingWipes: current.pendingWipes.filter((other) => other !== wipe),
+        }));
+      }
     }
   }
 
-  async function closeAccount(account: Account, keepsUnsentWork: boolean): Promise<void> {
-    await storedSession.update(() => ({
+  async function closeAccount(account: Account, reason: 'signedOut' | 'deleted'): Promise<void> {
+    const wipe = { userId: account.id, keepsUnsentWork: reason === 'signedOut' };
+    await storedSession.update(({ pendingWipes }) => ({
       userId: null,
-      pendingWipe: { userId: account.id, keepsUnsentWork },
+      pendingWipes: [...pendingWipes, wipe],
     }));
-    store.setState({ account: null });
+    store.setState({ account: null, wasAccountDeleted: reason === 'deleted' });
     await account.close();
-    await finishPendingWipe();
+    await runPendingWipes();
   }
 
   async function signOutAccount(account: Account): Promise<void> {
     const token = await account.credentials.getToken().catch(() => null);
-    await closeAccount(account, true);
+    await closeAccount(account, 'signedOut');
     if (token !== null) {
       // Without signal the revocation fails; the token has left the phone and expires unused.
       const client = createApiClient({
@@ -90,53 +106,79 @@ export function createSession(phone: PhoneServices): Session {
     return enqueue(async () => {
       const { account } = store.getState();
       if (account?.id === userId) {
-        await closeAccount(account, false);
+        await closeAccount(account, 'deleted');
       }
     });
   }
 
-  function openUserAccount(userId: string): Promise<Account> {
-    return openAccount({
-      phone,
-      userId,
-      onAccountDeleted: () => void removeDeletedAccount(userId).catch(phone.toasts.showError),
-    });
+  async function openStoredAccount(): Promise<void> {
+    const { userId } = storedSession.store.getState();
+    const account =
+      userId === null
+        ? null
+        : await openAccount({
+            phone,
+            userId,
+            onAccountDeleted: () => void removeDeletedAccount(userId).catch(phone.toasts.showError),
+          });
+    store.setState({ status: 'ready', account, wasAccountDeleted: false });
+    void account?.syncEverything();
   }
 
-  function publishAccount(account: Account | null): void {
-    store.setState({ status: 'ready', account });
-    void account?.syncEverything();
+  function markUnreadable(): void {
+    store.setState({ status: 'unreadable' });
+  }
+
+  async function signIn({ token, user }: SessionResponse): Promise<void> {
+    const { account } = store.getState();
+    if (account?.id === user.id) {
+      await account.credentials.replaceToken(token);
+      void account.syncEverything();
+      return;
+    }
+    if (account) {
+      await signOutAccount(account);
+    }
+    await prepareLocalData(adapters, user);
+    await adapters.tokenStore.writeToken(token);
+    await storedSession.update(({ pendingWipes }) => ({
+      userId: user.id,
+      pendingWipes: pendingWipes.filter((wipe) => wipe.userId !== user.id),
+    }));
+    // The code is spent and the session is stored, so a failed read is retried by `restore`.
+    await openStoredAccount().catch(markUnreadable);
+  }
+
+  async function deleteAccount(account: Account): Promise<void> {
+    try {
+      await requestAccountDeletion(account.client);
+    } catch (error) {
+      if (isUnreachable(error)) {
+        // Perhaps only the reply was lost. This task retries until the server says which.
+        void account.profile.syncTask.requestRun();
+      }
+      if (!hasErrorCode(error, 'account_deleted')) {
+        throw error;
+      }
+    }
+    await removeDeletedAccount(account.id);
   }
 
   return {
     store,
+    codeRequest,
     restore: () =>
       enqueue(async () => {
-        if (store.getState().status === 'ready') {
-          return;
+        if (store.getState().status !== 'ready') {
+          await Promise.all([storedSession.load(), codeRequest.load(), phone.loadStoredData()]);
+          await runPendingWipes();
+          await openStoredAccount();
         }
-        try {
-          await Promise.all([storedSession.load(), phone.loadStoredData()]);
-          await finishPendingWipe();
-          const { userId } = storedSession.store.getState();
-          publishAccount(userId === null ? null : await openUserAccount(userId));
-        } catch {
-          store.setState({ status: 'unreadable' });
-        }
-      }),
-    signIn: ({ token, user }) =>
+      }).catch(markUnreadable),
+    signIn: (response) =>
       enqueue(async () => {
-        const { account } = store.getState();
-        if (account?.id === user.id) {
-          await account.credentials.replaceToken(token);
-          publishAccount(account);
-          return;
-        }
-        await (account ? signOutAccount(account) : finishPendingWipe());
-        await adapters.tokenStore.writeToken(token);
-        await writeInitialProfile(createAccountStorage(adapters.storage, user.id), user);
-        await storedSession.update(() => ({ userId: user.id, pendingWipe: null }));
-        publishAccount(await openUserAccount(user.id));
+        await signIn(response);
+        await codeRequest.clear();
       }),
     signOut: () =>
       enqueue(async () => {
@@ -145,6 +187,11 @@ export function createSession(phone: PhoneServices): Session {
           await signOutAccount(account);
         }
       }),
-    removeDeletedAccount,
+    deleteAccount: async () => {
+      const { account } = store.getState();
+      if (account) {
+        await deleteAccount(account);
+      }
+    },
   };
 }

@@ -1,5 +1,12 @@
 import type { ApiClient } from './client';
-import { getProfile, updateProfile, type ProfileUpdate, type UserProfile } from './generated';
+import {
+  getOperator,
+  getProfile,
+  updateProfile,
+  type OperatorContact,
+  type ProfileUpdate,
+  type UserProfile,
+} from './generated';
 
 export async function fetchProfile(client: ApiClient): Promise<UserProfile> {
   const { data } = await getProfile({ client });
@@ -11,5 +18,10 @@ export async function sendProfileChanges(
   changes: ProfileUpdate,
 ): Promise<UserProfile> {
   const { data } = await updateProfile({ client, body: changes });
+  return data;
+}
+
+export async function fetchOperator(client: ApiClient): Promise<OperatorContact> {
+  const { data } = await getOperator({ client });
   return data;
 }

@@ -12,6 +12,12 @@ export interface AccountStorage extends KeyValueStorage {
   close(): Promise<void>;
 }
 
+/** The accounts that have any key on this phone. */
+export async function listAccountIds(storage: KeyValueStorage): Promise<string[]> {
+  const keys = await storage.getAllKeys();
+  return [...new Set(keys.flatMap((key) => /^accounts\/([^/]+)\//.exec(key)?.[1] ?? []))];
+}
+
 export function createAccountStorage(storage: KeyValueStorage, userId: string): AccountStorage {
   const prefix = `accounts/${userId}/`;
   const addPrefix = (key: string): string => prefix + key;

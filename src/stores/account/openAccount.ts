@@ -138,8 +138,7 @@ export async function openAccount({
       outbox.stop();
       refreshTasks.forEach((task) => task.stop());
       queryCache.close();
-      credentials.close();
-      await storage.close();
+      await Promise.all([credentials.close(), storage.close()]);
     },
   };
 }

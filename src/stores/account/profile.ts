@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
+import { ApiError } from '@/lib/errors';
 import {
   applyProfileChanges,
   profileChangesSchema,
@@ -9,6 +10,7 @@ import {
   type ProfileChanges,
 } from '@/lib/profile';
 import { renewSession } from '@/services/api/auth';
+import type { ApiClient } from '@/services/api/client';
 import { fetchProfile, sendProfileChanges } from '@/services/api/profile';
 import type { KeyValueStorage } from '@/services/device/storage';
 import { readValue, writeValue } from '@/services/storage/storedFormat';
@@ -43,9 +45,27 @@ export function readProfileState(storage: KeyValueStorage): Promise<ProfileState
   return readValue(storage, PROFILE_KEY, profileStateSchema);
 }
 
-export function writeInitialProfile(storage: KeyValueStorage, profile: Profile): Promise<void> {
-  const state: ProfileState = { profile, pendingChanges: null, tokenIssuedAt: Date.now() };
+/** `pendingChanges` are those that were unsent when the account last signed out. */
+export function writeInitialProfile(
+  storage: KeyValueStorage,
+  serverProfile: Profile,
+  pendingChanges: ProfileChanges | null,
+): Promise<void> {
+  const profile = applyProfileChanges(serverProfile, pendingChanges ?? {});
+  const state: ProfileState = { profile, pendingChanges, tokenIssuedAt: Date.now() };
   return writeValue(storage, PROFILE_KEY, state);
+}
+
+/** A refused name is dropped, because it must never hold back a withdrawn consent. */
+async function sendAcceptableChanges(client: ApiClient, changes: ProfileChanges): Promise<Profile> {
+  try {
+    return await sendProfileChanges(client, changes);
+  } catch (error) {
+    if (!(error instanceof ApiError && error.kind === 'refused')) {
+      throw error;
+    }
+    return sendProfileChanges(client, { ...changes, displayName: undefined, community: undefined });
+  }
 }
 
 export async function openProfileStore(
@@ -66,7 +86,7 @@ export async function openProfileStore(
   async function syncProfile(): Promise<void> {
     const { pendingChanges: sentChanges, tokenIssuedAt } = state.store.getState();
     const serverProfile = await (sentChanges
-      ? sendProfileChanges(client, sentChanges)
+      ? sendAcceptableChanges(client, sentChanges)
       : fetchProfile(client));
     await state.update((current) => {
       const pendingChanges = current.pendingChanges === sentChanges ? null : current.pendingChanges;
