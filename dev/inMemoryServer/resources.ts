@@ -5,6 +5,7 @@ import { createEntriesResource } from './entries';
 import { createEventsResource } from './events';
 import { createMediaResource } from './media';
 import { createProjectsResource } from './projects';
+import { createReportsResource } from './reports';
 import { createSpeciesResource } from './species';
 import { createUsersResource } from './users';
 import { createZonesResource } from './zones';
@@ -22,6 +23,7 @@ export function createResources(user: UserProfile) {
     entries: createEntriesResource(users, media),
     events: createEventsResource(),
     projects: createProjectsResource(),
+    reports: createReportsResource(),
     species: createSpeciesResource(),
   };
 }

@@ -15,6 +15,7 @@ import { deleteUnusedPhotoFiles } from './localData';
 import { openProfileStore, type ProfileStore } from './profile';
 import { openProjects, type Projects } from './projects';
 import { openQueryCache } from './queryCache';
+import { openReports, type Reports } from './reports';
 
 /** Everything that belongs to the signed-in user. */
 export interface Account {
@@ -27,6 +28,7 @@ export interface Account {
   drafts: Drafts;
   diary: Diary;
   projects: Projects;
+  reports: Reports;
   outbox: Outbox;
   /** Sends all that waits and refreshes all that is old. Never rejects. */
   syncEverything(): Promise<void>;
@@ -75,7 +77,8 @@ export async function openAccount({
   const drafts = await openDrafts(storage);
   const diary = await openDiary(context);
   const projects = await openProjects(context);
-  const channels = [diary.channel, projects.channel];
+  const reports = await openReports(context, drafts);
+  const channels = [diary.channel, projects.channel, reports.channel];
   const queryCache = await openQueryCache(storage);
   const outbox = createOutbox({ channels, client, photoDirectory, canSync });
   const refreshTasks = [
@@ -131,6 +134,7 @@ export async function openAccount({
     drafts,
     diary,
     projects,
+    reports,
     outbox,
     syncEverything,
     close: async () => {
