@@ -1,25 +1,22 @@
 import type { PendingDelivery, Refusal } from './delivery';
 import type { Entry } from './entry';
+import { formatNumber } from './formatting';
 
 export const KIND_LABELS = { sighting: 'Sighting', catch: 'Catch' } as const;
 export const KIND_TONES = { sighting: 'info', catch: 'warning' } as const;
 export const FATE_LABELS = { kept: 'Kept', released: 'Released' } as const;
 
-function formatAmount(value: number): string {
-  return value.toLocaleString('en-US');
-}
-
 /** Such as `×2 · 38 cm · Rod and line · Kept` or `×40 · Feeding · 60 m away`. */
 export function getEntrySummary(entry: Entry): string {
   const { count, lengthCm, weightKg, gear, fate, behaviour, distanceM } = entry;
   return [
-    `×${formatAmount(count)}`,
-    lengthCm !== null && `${formatAmount(lengthCm)} cm`,
-    weightKg !== null && `${formatAmount(weightKg)} kg`,
+    `×${formatNumber(count)}`,
+    lengthCm !== null && `${formatNumber(lengthCm)} cm`,
+    weightKg !== null && `${formatNumber(weightKg, 3)} kg`,
     gear,
     fate && FATE_LABELS[fate],
     behaviour,
-    distanceM !== null && `${formatAmount(distanceM)} m away`,
+    distanceM !== null && `${formatNumber(distanceM)} m away`,
   ]
     .filter(Boolean)
     .join(' · ');
@@ -33,6 +30,7 @@ const REFUSAL_MESSAGES: Record<string, string> = {
   photo_missing: 'One of its photos is missing. Remove it and save again.',
   invalid_image: UNUSABLE_PHOTO_MESSAGE,
   image_too_large: UNUSABLE_PHOTO_MESSAGE,
+  too_large: UNUSABLE_PHOTO_MESSAGE,
   file_too_large: UNUSABLE_PHOTO_MESSAGE,
   project_closed: 'The project no longer takes new records.',
   not_project_member: 'You’re no longer a member of the project.',
@@ -59,7 +57,9 @@ const FIELD_NAMES: Record<string, string> = {
 /** Why the server refused an entry, a report or a project record, in the user's words. */
 export function describeRefusal({ code, field }: Refusal): string {
   const fieldName = FIELD_NAMES[field ?? ''] ?? 'details';
-  return REFUSAL_MESSAGES[code] ?? `Shoalbook couldn’t accept its ${fieldName}. Check and try again.`;
+  return (
+    REFUSAL_MESSAGES[code] ?? `Shoalbook couldn’t accept its ${fieldName}. Check and try again.`
+  );
 }
 
 /** Why a record is not on the server, or `null` when it is there or only waits its turn. */

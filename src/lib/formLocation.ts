@@ -5,6 +5,7 @@ import { parseDecimal } from './numberInput';
 
 /** An older fix is never used for a form. */
 export const MAX_FORM_FIX_AGE_MS = 120_000;
+export const MAX_PRECISE_ACCURACY_M = 200;
 
 export const formLocationSchema = z.object({
   lat: z.number(),

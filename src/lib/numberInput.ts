@@ -1,6 +1,8 @@
 /** Reads typed numbers. Keypads differ in their decimal mark, so a point and a comma both count. */
 import { z } from 'zod';
 
+import { formatNumber } from './formatting';
+
 export interface NumberRules {
   /** Whole numbers may group their thousands: `1,000`, `1.000` and `1 000` are all 1000. */
   isInteger?: boolean;
@@ -38,7 +40,9 @@ function removeGrouping(input: string): string {
 }
 
 function describeRange({ min, max, unit }: NumberRules): string {
-  const [minText, maxText] = [min, max].map((limit) => limit?.toLocaleString('en-US'));
+  const [minText, maxText] = [min, max].map((limit) =>
+    limit === undefined ? '' : formatNumber(limit, 6),
+  );
   const suffix = unit ? ` ${unit}` : '';
   if (minText && maxText) {
     return `Enter ${minText} to ${maxText}${suffix}`;
@@ -82,5 +86,5 @@ export function createNumberInputSchema(rules: NumberRules): z.ZodType<number | 
 
 /** The text that `parseNumberInput` reads back as `value`. */
 export function formatNumberInput(value: number | null): string {
-  return value?.toLocaleString('en-US', { useGrouping: false, maximumFractionDigits: 20 }) ?? '';
+  return value === null ? '' : String(value);
 }

@@ -1,4 +1,4 @@
-import { getSpeciesKey, normalizeSearchText, type Species, type SpeciesReference } from "./species";
+import { getSpeciesKey, normalizeSearchText, type Species, type SpeciesReference } from './species';
 
 export const MAX_SEARCH_RESULTS = 50;
 export const MAX_SPECIES_TEXT_LENGTH = 100;

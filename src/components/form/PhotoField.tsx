@@ -27,7 +27,8 @@ const SOURCE_OPTIONS = [
 ] as const;
 
 const PROBLEM_MESSAGES = {
-  cameraDenied: 'Shoalbook isn’t allowed to use the camera. You can still choose from your library.',
+  cameraDenied:
+    'Shoalbook isn’t allowed to use the camera. You can still choose from your library.',
   storageFull: 'Couldn’t keep that photo. Free up some space and try again.',
   unreadable: 'Couldn’t open that photo. Try another one.',
 };

@@ -35,7 +35,9 @@ export function useSpeciesSearch(
   const index = getSpeciesIndex(speciesList);
   const ownSpecies = useMemo(
     () =>
-      listDistinctSpecies(entries).filter(({ speciesId }) => includesFreeText || speciesId !== null),
+      listDistinctSpecies(entries).filter(
+        ({ speciesId }) => includesFreeText || speciesId !== null,
+      ),
     [entries, includesFreeText],
   );
 

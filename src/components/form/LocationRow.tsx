@@ -1,0 +1,80 @@
+import { GpsSlashIcon } from 'phosphor-react-native/src/icons/GpsSlash';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { useState, type ReactElement } from 'react';
+
+import { Field } from '@/components/common/Field';
+import { ListRow, type ListRowProps } from '@/components/common/ListRow';
+import { useIsLocationOff } from '@/hooks/form/useIsLocationOff';
+import { useZonesAt } from '@/hooks/zones/useZonesAt';
+import { formatCoordinates } from '@/lib/coordinates';
+import { formatAccuracy, MAX_PRECISE_ACCURACY_M, type FormLocation } from '@/lib/formLocation';
+
+import { formRowStyles } from './formRowStyles';
+import { LocationPicker } from './LocationPicker';
+
+interface LocationRowProps {
+  label?: string;
+  value: FormLocation | null;
+  onChange: (location: FormLocation) => void;
+  /** Replaces the GPS status in an empty row, for a form that does not call `useLocationFill`. */
+  placeholder?: string;
+  error?: string;
+}
+
+function describeLocation(location: FormLocation, zoneName: string | undefined): ListRowProps {
+  const { accuracyM } = location;
+  const isApproximate = accuracyM !== null && accuracyM > MAX_PRECISE_ACCURACY_M;
+  return {
+    icon: MapPinIcon,
+    title: zoneName ?? formatCoordinates(location),
+    value: accuracyM === null ? 'Pin' : formatAccuracy(accuracyM),
+    ...(isApproximate && { tone: 'warning', subtitle: 'Approximate. Tap to adjust.' }),
+  };
+}
+
+function describeEmptyRow(placeholder: string | undefined, isLocationOff: boolean): ListRowProps {
+  if (placeholder !== undefined) {
+    return { icon: MapPinIcon, title: placeholder };
+  }
+  return isLocationOff
+    ? {
+        icon: GpsSlashIcon,
+        tone: 'warning',
+        title: 'Location is off',
+        subtitle: 'Tap to place a pin',
+      }
+    : { icon: MapPinIcon, title: 'Finding your position…', subtitle: 'Or tap to place a pin' };
+}
+
+/** A row for an outlined `ListGroup`. It opens the pin picker. */
+export function LocationRow({
+  label = 'Position',
+  value,
+  onChange,
+  placeholder,
+  error,
+}: LocationRowProps): ReactElement {
+  const [isPicking, setIsPicking] = useState(false);
+  const isLocationOff = useIsLocationOff();
+  const [zone] = useZonesAt(value);
+  const row = value
+    ? describeLocation(value, zone?.name)
+    : describeEmptyRow(placeholder, isLocationOff);
+  return (
+    <Field error={error} style={[formRowStyles.row, error !== undefined && formRowStyles.invalid]}>
+      <ListRow
+        {...row}
+        accessibilityLabel={`${label}: ${[row.title, row.value].filter(Boolean).join(', ')}`}
+        onPress={() => setIsPicking(true)}
+      />
+      {isPicking && (
+        <LocationPicker
+          title={label}
+          initialLocation={value}
+          onConfirm={onChange}
+          onDismiss={() => setIsPicking(false)}
+        />
+      )}
+    </Field>
+  );
+}
