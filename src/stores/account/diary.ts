@@ -26,6 +26,8 @@ export interface Diary {
   pullState: StoreApi<PullState>;
   photoProgress: StoreApi<DownloadProgress | null>;
   photoTask: RetryingTask;
+  /** The entry last created on this phone, until the Diary has shown it. */
+  unseenEntryId: StoreApi<string | null>;
   /** Newest first. The same array is returned until the diary changes. */
   listEntries(): readonly Entry[];
   /** Creates or replaces the entry with `content.id`, and resolves once it is in storage. */
@@ -78,6 +80,7 @@ export async function openDiary({
       downloadMissingPhotos({ client, collection, photoDirectory, progress: photoProgress }),
     canRun: canSync,
   });
+  const unseenEntryId = createStore<string | null>(() => null);
   const entriesByRecords = new WeakMap<readonly DiaryRecord[], readonly Entry[]>();
 
   function listEntries(): readonly Entry[] {
@@ -98,12 +101,18 @@ export async function openDiary({
     pullState: pullState.store,
     photoProgress,
     photoTask,
+    unseenEntryId,
     listEntries,
-    // Parsing guarantees that what is written can be read at the next start.
-    saveEntry: (content) =>
-      updateAndSync([content.id], (current) =>
+    saveEntry: async (content) => {
+      const isNew = !collection.getRecord(content.id);
+      // Parsing guarantees that what is written can be read at the next start.
+      await updateAndSync([content.id], (current) =>
         diaryRecordSchema.parse(createVersion(content, current)),
-      ),
+      );
+      if (isNew) {
+        unseenEntryId.setState(content.id, true);
+      }
+    },
     deleteEntry: async (id) => {
       let entry: DiaryRecord | undefined;
       let tombstone: DiaryRecord | undefined;
