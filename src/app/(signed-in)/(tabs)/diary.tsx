@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { TabHeader } from '@/components/common/TabHeader';
-
-export default function TabScreen(): ReactElement {
-  return <TabHeader title="diary" subtitle="News from your coast" illustration="dolphin" />;
-}
+export { DiaryScreen as default } from '@/components/diary/DiaryScreen';

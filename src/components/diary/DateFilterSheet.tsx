@@ -1,0 +1,91 @@
+import { endOfDay } from 'date-fns';
+import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BottomSheet } from '@/components/common/BottomSheet';
+import { Button } from '@/components/common/Button';
+import { Chip } from '@/components/common/Chip';
+import { ListGroup } from '@/components/common/ListGroup';
+import { ListRow } from '@/components/common/ListRow';
+import { useAdapters } from '@/hooks/useServices';
+import { listDayRangePresets, moveRangeEnd, type DayRange } from '@/lib/diaryFilter';
+import { getDateOfDay, getDayNumber } from '@/lib/diaryIndex';
+import { formatLongDate } from '@/lib/formatting';
+import { spacing } from '@/theme';
+
+const END_LABELS = { firstDay: 'From', lastDay: 'To' };
+
+interface DateFilterSheetProps {
+  dayRange: DayRange | null;
+  today: Date;
+  onSelect: (dayRange: DayRange | null) => void;
+  onDismiss: () => void;
+}
+
+export function DateFilterSheet({
+  dayRange,
+  today,
+  onSelect,
+  onDismiss,
+}: DateFilterSheetProps): ReactElement {
+  const { DatePicker } = useAdapters();
+  const [customRange, setCustomRange] = useState(
+    dayRange ?? { firstDay: getDayNumber(today), lastDay: getDayNumber(today) },
+  );
+  const [editedEnd, setEditedEnd] = useState<keyof DayRange | null>(null);
+  const presets = [{ label: 'Any time', dayRange: null }, ...listDayRangePresets(today)];
+
+  function selectRange(range: DayRange | null): void {
+    onDismiss();
+    onSelect(range);
+  }
+
+  return (
+    <>
+      <BottomSheet title="Dates" onDismiss={onDismiss}>
+        <View style={styles.presets}>
+          {presets.map(({ label, dayRange: range }) => (
+            <Chip
+              key={label}
+              label={label}
+              isSelected={
+                range?.firstDay === dayRange?.firstDay && range?.lastDay === dayRange?.lastDay
+              }
+              onPress={() => selectRange(range)}
+            />
+          ))}
+        </View>
+        <ListGroup variant="outlined">
+          {(['firstDay', 'lastDay'] as const).map((end) => (
+            <ListRow
+              key={end}
+              icon={CalendarDotsIcon}
+              title={END_LABELS[end]}
+              value={formatLongDate(getDateOfDay(customRange[end]))}
+              onPress={() => setEditedEnd(end)}
+            />
+          ))}
+        </ListGroup>
+        <Button label="Show these dates" onPress={() => selectRange(customRange)} />
+      </BottomSheet>
+      {editedEnd && (
+        <DatePicker
+          mode="date"
+          title={END_LABELS[editedEnd]}
+          value={getDateOfDay(customRange[editedEnd])}
+          maximumDate={endOfDay(today)}
+          onConfirm={(date) => {
+            setEditedEnd(null);
+            setCustomRange(moveRangeEnd(customRange, editedEnd, getDayNumber(date)));
+          }}
+          onCancel={() => setEditedEnd(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+});

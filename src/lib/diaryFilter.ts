@@ -1,0 +1,72 @@
+import { format, isSameYear, startOfYear, subDays } from 'date-fns';
+
+import { getDateOfDay, getDayNumber, type DiaryIndex, type IndexedEntry } from './diaryIndex';
+import { createEntryMatcher } from './diarySearch';
+import type { Entry } from './entry';
+import type { SpeciesById } from './species';
+
+/** Inclusive day numbers. */
+export interface DayRange {
+  firstDay: number;
+  lastDay: number;
+}
+
+export interface DiaryFilter {
+  kind: Entry['kind'] | null;
+  speciesKey: string | null;
+  dayRange: DayRange | null;
+}
+
+export const EMPTY_FILTER: DiaryFilter = { kind: null, speciesKey: null, dayRange: null };
+
+export function isFilterEmpty({ kind, speciesKey, dayRange }: DiaryFilter): boolean {
+  return kind === null && speciesKey === null && dayRange === null;
+}
+
+export function filterEntries(
+  index: DiaryIndex,
+  { kind, speciesKey, dayRange }: DiaryFilter,
+  query: string,
+  speciesById: SpeciesById,
+): readonly IndexedEntry[] {
+  let entries: readonly IndexedEntry[] =
+    speciesKey === null ? index.entries : (index.totalsBySpeciesKey.get(speciesKey)?.entries ?? []);
+  if (kind !== null) {
+    entries = entries.filter(({ entry }) => entry.kind === kind);
+  }
+  if (dayRange !== null) {
+    const { firstDay, lastDay } = dayRange;
+    entries = entries.filter(({ dayNumber }) => dayNumber >= firstDay && dayNumber <= lastDay);
+  }
+  return query.trim() === ''
+    ? entries
+    : entries.filter(createEntryMatcher(index, query, speciesById));
+}
+
+export function listDayRangePresets(today: Date): { label: string; dayRange: DayRange }[] {
+  return [
+    { label: 'Today', firstDate: today },
+    { label: 'Last 7 days', firstDate: subDays(today, 6) },
+    { label: 'Last 30 days', firstDate: subDays(today, 29) },
+    { label: 'This year', firstDate: startOfYear(today) },
+  ].map(({ label, firstDate }) => ({
+    label,
+    dayRange: { firstDay: getDayNumber(firstDate), lastDay: getDayNumber(today) },
+  }));
+}
+
+/** Moves one end of `dayRange`, and takes the other end along where they would cross. */
+export function moveRangeEnd(dayRange: DayRange, end: keyof DayRange, day: number): DayRange {
+  return end === 'firstDay'
+    ? { firstDay: day, lastDay: Math.max(dayRange.lastDay, day) }
+    : { firstDay: Math.min(dayRange.firstDay, day), lastDay: day };
+}
+
+/** "4 Jan – 10 Jan", with the year on a day of another year. */
+export function formatDayRange({ firstDay, lastDay }: DayRange, today: Date): string {
+  const days = firstDay === lastDay ? [firstDay] : [firstDay, lastDay];
+  return days
+    .map(getDateOfDay)
+    .map((date) => format(date, isSameYear(date, today) ? 'd MMM' : 'd MMM yyyy'))
+    .join(' – ');
+}
