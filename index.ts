@@ -6,10 +6,10 @@ import { DatePicker } from '@/components/datePicker/DatePicker';
 import { GoogleMapView } from '@/components/map/views/GoogleMapView';
 import { PlainMapView } from '@/components/map/views/PlainMapView';
 import { createRoot } from '@/createRoot';
-import { handleBackgroundFixes } from '@/services/alerts/handleBackgroundFixes';
 import { hasGoogleMapsKey } from '@/services/device/expo/buildSettings';
 import { createExpoAdapters } from '@/services/device/expo/createExpoAdapters';
 import { convertToFix, LOCATION_TASK_NAME } from '@/services/device/expo/location';
+import { handleBackgroundFixes } from '@/stores/alertChecks';
 
 const adapters = createExpoAdapters({
   MapView: hasGoogleMapsKey() ? GoogleMapView : PlainMapView,

@@ -11,6 +11,16 @@ import type { LoggedNotification } from '../../dev/standIns/notifier';
 
 export const SAMPLE_PHOTO_PATH = path.join(SERVER_DIRECTORY, 'dev/demo/photos/fish.jpg');
 
+const GENERAL_ALERT_ID = 'zone-alert-general';
+
+/** Clicks from a script, which leaves the focus where it is. Does nothing without an alert. */
+export async function hideGeneralZoneAlert(page: Page): Promise<void> {
+  await page
+    .getByTestId(GENERAL_ALERT_ID)
+    .getByLabel('Hide zone alert')
+    .evaluateAll((buttons: HTMLElement[]) => buttons.forEach((button) => button.click()));
+}
+
 /** One simulated phone: a browser context with the preview in it. */
 export class Phone {
   constructor(
@@ -29,6 +39,10 @@ export class Phone {
     );
     // Against a running Metro, saving a file would otherwise reload the page in mid-test.
     await this.page.routeWebSocket(/\/(hot|message)$/, () => {});
+    // The default position is in a general zone, whose alert would cover every screen's header.
+    await this.page.addLocatorHandler(this.page.getByTestId(GENERAL_ALERT_ID), () =>
+      hideGeneralZoneAlert(this.page),
+    );
     await this.page.goto(url);
     await this.waitForControls();
   }

@@ -9,7 +9,7 @@ import { ROOT_DIRECTORY } from '../../dev/environment';
 import type { PreviewState } from '../../dev/preview/state';
 import { readLatestCode } from '../../dev/testLogins';
 import { createAuthHeaders, getSession, type Login } from './accounts';
-import { Phone } from './Phone';
+import { hideGeneralZoneAlert, Phone } from './Phone';
 
 export { POSITIONS } from '../../dev/positions';
 export { TEST_LOGINS } from '../../dev/testLogins';
@@ -116,6 +116,7 @@ export const test = base.extend<Fixtures>({
     use(async (name, page = ownPage) => {
       await page.evaluate(() => document.fonts.ready);
       await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await hideGeneralZoneAlert(page);
       await page.screenshot({
         path: path.join(ROOT_DIRECTORY, 'screenshots', project.name, `${name}.png`),
       });

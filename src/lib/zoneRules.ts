@@ -1,7 +1,8 @@
 /** Each `localDate` is an instant, judged by its calendar day in the phone's time zone. */
 import { format, parseISO } from 'date-fns';
 
-import { compareZones, ZONE_TYPE_DESCRIPTIONS, type Zone } from './zone';
+import { formatNumber } from './formatting';
+import { compareZones, ZONE_TYPE_DESCRIPTIONS, ZONE_TYPE_LABELS, type Zone } from './zone';
 
 type ZoneSeason = Pick<Zone, 'type' | 'seasonStart' | 'seasonEnd' | 'isAnnual'>;
 
@@ -85,4 +86,21 @@ export function describeSeason({ type, seasonStart, seasonEnd, isAnnual }: ZoneS
 /** An imported zone has no rules until an admin writes them, so its type speaks for it. */
 export function getMainRule({ rules, type }: Pick<Zone, 'rules' | 'type'>): string {
   return rules[0] ?? ZONE_TYPE_DESCRIPTIONS[type];
+}
+
+/** "No-take · No fishing or collecting." */
+export function describeZone(zone: Pick<Zone, 'rules' | 'type'>): string {
+  return `${ZONE_TYPE_LABELS[zone.type]} · ${getMainRule(zone)}`;
+}
+
+/** "At least 35.6 cm · Keep up to 5 a day". */
+export function describeSpeciesLimit({
+  minLengthCm,
+  bagLimit,
+}: Zone['speciesLimits'][number]): string {
+  const lengthText = minLengthCm !== null && `At least ${formatNumber(minLengthCm)} cm`;
+  const bagText =
+    bagLimit !== null &&
+    (bagLimit === 0 ? 'None may be kept' : `Keep up to ${formatNumber(bagLimit)} a day`);
+  return [lengthText, bagText].filter(Boolean).join(' · ');
 }

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { hasErrorCode, isUnreachable } from '@/lib/errors';
@@ -7,18 +6,13 @@ import { revokeSession } from '@/services/api/auth';
 import { createApiClient } from '@/services/api/client';
 import type { SessionResponse } from '@/services/api/generated';
 import { createSerialQueue } from '@/services/storage/serialQueue';
+import { SESSION_KEY, storedSessionSchema } from '@/services/storage/storedSession';
 import { createStoredValue } from '@/services/storage/storedValue';
 
 import { deleteAllLocalData, deleteSyncedLocalData, prepareLocalData } from './account/localData';
 import { openAccount, type Account } from './account/openAccount';
 import { createCodeRequestStore, type CodeRequestStore } from './codeRequest';
 import type { PhoneServices } from './phoneServices';
-
-const storedSessionSchema = z.object({
-  userId: z.string().nullable(),
-  /** Each stays until its wipe has finished, so that a kill cannot leave data behind. */
-  pendingWipes: z.array(z.object({ userId: z.string(), keepsUnsentWork: z.boolean() })),
-});
 
 export interface SessionState {
   /** `unreadable` means that storage failed; nothing is written until `restore` succeeds. */
@@ -50,7 +44,7 @@ export function createSession(phone: PhoneServices): Session {
   }));
   const storedSession = createStoredValue({
     storage: adapters.storage,
-    key: 'session',
+    key: SESSION_KEY,
     schema: storedSessionSchema,
     defaultValue: { userId: null, pendingWipes: [] },
   });

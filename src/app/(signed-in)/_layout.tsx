@@ -1,6 +1,7 @@
 import { Redirect, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
+import { ZoneAlertHost } from '@/components/zones/ZoneAlertHost';
 import { useOptionalAccount } from '@/hooks/useAccount';
 import { useOnboardingStep } from '@/hooks/useOnboardingStep';
 import { useServices } from '@/hooks/useServices';
@@ -15,7 +16,12 @@ function AccountStack(): ReactElement {
   if (onboardingStep) {
     return <Redirect href="/onboarding" />;
   }
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      <ZoneAlertHost />
+    </>
+  );
 }
 
 export default function SignedInLayout(): ReactElement {

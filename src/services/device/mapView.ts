@@ -38,7 +38,7 @@ export interface MapViewProps {
   onPinChange?: (pin: Coordinates) => void;
   /** Called with the visible bounds after layout and after each move. */
   onBoundsChange?: (bounds: Bounds) => void;
-  onZonePress?: (zoneId: string) => void;
+  onZonePress?: (zoneId: string, spot: Coordinates) => void;
   /** Several IDs mean markers at one spot, which zooming cannot separate. */
   onMarkersPress?: (markerIds: string[]) => void;
 }

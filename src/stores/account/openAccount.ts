@@ -7,6 +7,7 @@ import { createOutbox, type Outbox } from '@/services/sync/outbox';
 import { createRetryingTask } from '@/services/sync/retryingTask';
 
 import type { PhoneServices } from '../phoneServices';
+import { openZoneAlerts, type ZoneAlerts } from '../zoneAlerts';
 import type { AccountContext } from './accountContext';
 import { createCredentials, type Credentials } from './credentials';
 import { openDiary, type Diary } from './diary';
@@ -30,6 +31,7 @@ export interface Account {
   projects: Projects;
   reports: Reports;
   outbox: Outbox;
+  zoneAlerts: ZoneAlerts;
   /** Sends all that waits and refreshes all that is old. Never rejects. */
   syncEverything(): Promise<void>;
   close(): Promise<void>;
@@ -115,6 +117,7 @@ export async function openAccount({
     await Promise.all([outbox.syncAllRecords(), refreshServerData()]);
   }
 
+  const zoneAlerts = openZoneAlerts(phone, profile);
   const unsubscribe = connectivity.store.subscribe((state, previous) => {
     if (state.isConnected && !previous.isConnected) {
       void syncEverything();
@@ -136,13 +139,14 @@ export async function openAccount({
     projects,
     reports,
     outbox,
+    zoneAlerts,
     syncEverything,
     close: async () => {
       unsubscribe();
       outbox.stop();
       refreshTasks.forEach((task) => task.stop());
       queryCache.close();
-      await Promise.all([credentials.close(), storage.close()]);
+      await Promise.all([zoneAlerts.close(), credentials.close(), storage.close()]);
     },
   };
 }

@@ -52,7 +52,7 @@ test('a tap on overlapping zones presses the strictest', () => {
   const onZonePress = jest.fn();
   renderMap({ zones: [createSquareZone('no_take'), createSquareZone('general')], onZonePress });
   fireEvent(getMap(), 'press', { nativeEvent: { coordinate: { latitude: 0, longitude: 0 } } });
-  expect(onZonePress.mock.calls).toEqual([['no_take']]);
+  expect(onZonePress.mock.calls).toEqual([['no_take', expect.any(Object)]]);
 });
 
 test('reports bounds across 180° from a negative longitudeDelta', () => {

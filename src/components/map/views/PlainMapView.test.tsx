@@ -58,7 +58,7 @@ test('a tap on overlapping zones presses the strictest', () => {
   const onZonePress = jest.fn();
   renderMap({ zones: [createSquareZone('no_take'), createSquareZone('general')], onZonePress });
   fireTap('map-tap', { x: 200, y: 200 });
-  expect(onZonePress.mock.calls).toEqual([['no_take']]);
+  expect(onZonePress.mock.calls).toEqual([['no_take', expect.any(Object)]]);
 });
 
 test('a tap places a movable pin, also inside a zone', () => {

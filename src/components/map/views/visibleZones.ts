@@ -45,5 +45,5 @@ export function dispatchMapTap(
     return;
   }
   const zone = findTopZone(visibleZones, coordinates);
-  if (zone) onZonePress?.(zone.id);
+  if (zone) onZonePress?.(zone.id, coordinates);
 }

@@ -1,0 +1,45 @@
+import { useCallback, useMemo } from 'react';
+
+import type { Bounds, Coordinates, PositionFix } from '@/lib/coordinates';
+import { isFixAccurate, isFixRecent } from '@/lib/fixQuality';
+import type { Zone } from '@/lib/zone';
+import { getPolygonBounds } from '@/lib/zoneGeometry';
+import { selectZonesInForce } from '@/lib/zoneRules';
+import type { ZoneLookup } from '@/services/zones/zoneLookup';
+
+import { useCurrentTime } from '../useCurrentTime';
+import { usePosition } from '../usePosition';
+import { useZoneQuery } from './useZoneQuery';
+import { useZonesAt } from './useZonesAt';
+
+interface ZoneSurroundings {
+  /** `undefined` until the geometry has been read. */
+  bounds: Bounds | undefined;
+  fix: PositionFix | null;
+  isUserInside: boolean;
+  /** The other zones in force at the tapped spot, else at the user, else at the zone's centre. */
+  otherZones: Zone[];
+}
+
+export function useZoneSurroundings(zone: Zone, tappedSpot: Coordinates | null): ZoneSurroundings {
+  const { fix } = usePosition();
+  const now = useCurrentTime();
+  const shape = useZoneQuery(
+    useCallback((lookup: ZoneLookup) => lookup.loadShape(zone.id), [zone.id]),
+  );
+  const bounds = useMemo(() => shape && getPolygonBounds(shape.polygons), [shape]);
+  const includesZone = (zones: readonly Zone[]): boolean => zones.some(({ id }) => id === zone.id);
+
+  const [west, south, east, north] = zone.bbox;
+  const zonesAtUser = useZonesAt(fix && isFixRecent(fix, now) && isFixAccurate(fix) ? fix : null);
+  const zonesAtTap = useZonesAt(tappedSpot);
+  const zonesAtCentre = useZonesAt({ lat: (south + north) / 2, lng: (west + east) / 2 });
+  const zonesAtSpot = [zonesAtTap, zonesAtUser, zonesAtCentre].find(includesZone) ?? [];
+
+  return {
+    bounds,
+    fix,
+    isUserInside: includesZone(zonesAtUser),
+    otherZones: selectZonesInForce(zonesAtSpot, new Date(now)).filter(({ id }) => id !== zone.id),
+  };
+}

@@ -1,0 +1,47 @@
+import {
+  alertStateSchema,
+  decideAlerts,
+  INITIAL_ALERT_STATE,
+  type ZoneAlert,
+} from '@/lib/alertDecision';
+import type { PositionFix } from '@/lib/coordinates';
+import { isFixAccurate } from '@/lib/fixQuality';
+import type { Notifier } from '@/services/device/notifier';
+import type { KeyValueStorage } from '@/services/device/storage';
+import { readValue, writeValue } from '@/services/storage/storedFormat';
+import type { ZoneLookup } from '@/services/zones/zoneLookup';
+
+const ALERT_STATE_KEY = 'zoneAlerts';
+
+interface RaiseAlertsOptions {
+  accountStorage: KeyValueStorage;
+  notifier: Notifier;
+  lookup: Pick<ZoneLookup, 'findZonesAt'>;
+  fixes: readonly PositionFix[];
+}
+
+/** Notifies for each zone that `fixes` enter. Calls must not overlap. */
+export async function raiseAlerts({
+  accountStorage,
+  notifier,
+  lookup,
+  fixes,
+}: RaiseAlertsOptions): Promise<ZoneAlert[]> {
+  const observations = await Promise.all(
+    fixes
+      .filter(isFixAccurate)
+      .map(async (fix) => ({ fixTime: fix.timestamp, zones: await lookup.findZonesAt(fix) })),
+  );
+  const previousState =
+    (await readValue(accountStorage, ALERT_STATE_KEY, alertStateSchema)) ?? INITIAL_ALERT_STATE;
+  const { state, alerts } = decideAlerts(previousState, observations, Date.now());
+  if (state !== previousState) {
+    await writeValue(accountStorage, ALERT_STATE_KEY, state);
+  }
+  // The strictest goes last, because the system shows the newest notification on top.
+  for (const { title, body, zone } of [...alerts].reverse()) {
+    // A refused notification must not cost the other alerts, or the one inside the app.
+    await notifier.schedule(title, body, zone.id).catch(() => undefined);
+  }
+  return alerts;
+}
