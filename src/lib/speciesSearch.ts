@@ -91,3 +91,17 @@ export function listDistinctSpecies(entries: readonly SpeciesReference[]): Speci
   }
   return [...referencesByKey.values()];
 }
+
+/** The inverse of `getSpeciesKey`, over the user's entries and then the table. */
+export function findSpeciesByKey(
+  key: string,
+  entries: readonly SpeciesReference[],
+  speciesList: readonly Species[],
+): SpeciesReference | null {
+  const entry = entries.find((candidate) => getSpeciesKey(candidate) === key);
+  if (entry) {
+    return { speciesId: entry.speciesId, speciesText: entry.speciesText };
+  }
+  const species = speciesList.find(({ id }) => String(id) === key);
+  return species ? { speciesId: species.id, speciesText: null } : null;
+}

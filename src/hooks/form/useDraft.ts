@@ -8,8 +8,8 @@ import { useAccount } from '../useAccount';
 export interface Draft<Values> {
   /** What the form held when the app was last killed, read once at mount. */
   restoredValues: Values | undefined;
-  /** Call on each change. `photos` are those inside `values`. */
-  saveDraft(values: Values, photos: readonly Photo[]): Promise<void>;
+  /** Call on each change, with `null` when nothing is worth keeping. `photos` are in `values`. */
+  saveDraft(values: Values | null, photos: readonly Photo[]): Promise<void>;
   /** Call after saving or discarding. Later `saveDraft` calls of this mount are ignored. */
   deleteDraft(): Promise<void>;
 }
@@ -26,7 +26,9 @@ export function useDraft<Values>(name: string, schema: z.ZodType<Values>): Draft
       restoredValues: drafts.getDraft(name, schema),
       saveDraft: async (values, photos) => {
         if (!state.isDeleted) {
-          await drafts.saveDraft(name, values, photos).catch(() => undefined);
+          const write =
+            values === null ? drafts.deleteDraft(name) : drafts.saveDraft(name, values, photos);
+          await write.catch(() => undefined);
         }
       },
       deleteDraft: () => {

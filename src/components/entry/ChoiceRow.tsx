@@ -1,0 +1,116 @@
+import { AnchorIcon } from 'phosphor-react-native/src/icons/Anchor';
+import { WavesIcon } from 'phosphor-react-native/src/icons/Waves';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BottomSheet } from '@/components/common/BottomSheet';
+import { Button } from '@/components/common/Button';
+import { Chip } from '@/components/common/Chip';
+import { Field } from '@/components/common/Field';
+import { ListRow } from '@/components/common/ListRow';
+import { TextField } from '@/components/common/TextField';
+import { formRowStyles } from '@/components/form/formRowStyles';
+import { useAccount } from '@/hooks/useAccount';
+import { listChoices, type ChoiceName } from '@/lib/entryForm';
+import { MAX_CHOICE_LENGTH } from '@/lib/entryValidation';
+import { spacing } from '@/theme';
+
+const APPEARANCES = {
+  gear: { label: 'Gear', icon: AnchorIcon, example: 'Such as hoop net' },
+  behaviour: { label: 'Behaviour', icon: WavesIcon, example: 'Such as bow riding' },
+};
+
+interface ChoiceRowProps {
+  name: ChoiceName;
+  /** Empty when nothing is chosen. */
+  value: string;
+  onChange: (value: string) => void;
+  error?: string;
+}
+
+/** The gear or the behaviour: a standard choice, or the user's own words. */
+export function ChoiceRow({ name, value, onChange, error }: ChoiceRowProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const { label, icon } = APPEARANCES[name];
+  const text = value.trim();
+  return (
+    <Field error={error} style={[formRowStyles.row, error !== undefined && formRowStyles.invalid]}>
+      <ListRow
+        icon={icon}
+        title={text || label}
+        value={text ? undefined : 'Optional'}
+        accessibilityLabel={`${label}: ${text || 'not set'}`}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <BottomSheet title={label} onDismiss={() => setIsOpen(false)}>
+          <ChoiceList
+            name={name}
+            value={value}
+            onChange={onChange}
+            onDone={() => setIsOpen(false)}
+          />
+        </BottomSheet>
+      )}
+    </Field>
+  );
+}
+
+/** Passes each keystroke on, so that dismissing the sheet loses no typed text. */
+function ChoiceList({
+  name,
+  value,
+  onChange,
+  onDone,
+}: ChoiceRowProps & { onDone: () => void }): ReactElement {
+  const { diary } = useAccount();
+  const [choices] = useState(() => listChoices(name, diary.listEntries()));
+  const [ownWords, setOwnWords] = useState(choices.includes(value) ? '' : value);
+
+  function selectChoice(choice: string): void {
+    onChange(choice);
+    onDone();
+  }
+
+  return (
+    <>
+      <View style={styles.choices}>
+        {choices.map((choice) => (
+          <Chip
+            key={choice}
+            label={choice}
+            isSelected={choice === value}
+            onPress={() => selectChoice(choice)}
+          />
+        ))}
+      </View>
+      <TextField
+        label="In your own words"
+        placeholder={APPEARANCES[name].example}
+        maxLength={MAX_CHOICE_LENGTH}
+        returnKeyType="done"
+        value={ownWords}
+        onChangeText={(text) => {
+          setOwnWords(text);
+          onChange(text);
+        }}
+        onSubmitEditing={onDone}
+      />
+      <View style={styles.buttons}>
+        <Button
+          label="Leave blank"
+          variant="secondary"
+          onPress={() => selectChoice('')}
+          style={styles.button}
+        />
+        <Button label="Done" onPress={onDone} style={styles.button} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  buttons: { flexDirection: 'row', gap: spacing.xs },
+  button: { flex: 1, paddingHorizontal: spacing.xs },
+});
