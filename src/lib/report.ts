@@ -44,20 +44,14 @@ export const REPORT_STATUS_LABELS: Record<ReportStatus, string> = {
 };
 
 export const REPORT_STATUS_DESCRIPTIONS: Record<ReportStatus, string> = {
-  received: 'The report has reached the team.',
-  reviewing: 'Someone is looking into it.',
-  forwarded: 'It has been passed to the authorities.',
-  closed: 'The team has finished with it.',
+  received: 'The report reaches the team.',
+  reviewing: 'Someone looks into it.',
+  forwarded: 'It goes to the authorities, when needed.',
+  closed: 'Nothing is left for the team to do.',
 };
 
 export type UnsentReportState =
-  | 'sending'
-  | 'queued'
-  | 'limitReached'
-  | 'retrying'
-  | 'failed'
-  | 'photoMissing'
-  | 'rejected';
+  'sending' | 'queued' | 'limitReached' | 'retrying' | 'failed' | 'photoMissing' | 'rejected';
 
 export function getUnsentReportState(
   { state, failureCount, refusal }: PendingDelivery,

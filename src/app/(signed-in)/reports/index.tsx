@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { ReportsScreen } from '@/components/reports/ReportsScreen';
+
+export default function ReportsRoute(): ReactElement {
+  return <ReportsScreen />;
+}

@@ -1,0 +1,61 @@
+import { router, type Href } from 'expo-router';
+import type { Icon } from 'phosphor-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { IconBadge } from '@/components/common/IconBadge';
+import { Tag } from '@/components/common/Tag';
+import { Touchable } from '@/components/common/Touchable';
+import { colors, spacing, type Tone } from '@/theme';
+
+/** Two cards fit side by side at 320 px; larger text widens them onto rows of their own. */
+const CARD_BASIS = 130;
+
+interface AdminLinkCardProps {
+  href: Href;
+  icon: Icon;
+  tone: Tone;
+  title: string;
+  subtitle: string;
+  badge?: string;
+}
+
+export function AdminLinkCard({
+  href,
+  icon,
+  tone,
+  title,
+  subtitle,
+  badge,
+}: AdminLinkCardProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Touchable
+      onPress={() => router.navigate(href)}
+      style={[styles.link, { flexBasis: CARD_BASIS * fontScale }]}
+    >
+      <Card style={styles.card}>
+        <IconBadge icon={icon} tone={tone} size={44} />
+        <View>
+          <AppText variant="cardTitle">{title}</AppText>
+          <AppText variant="caption" color={colors.textSecondary}>
+            {subtitle}
+          </AppText>
+        </View>
+        {badge !== undefined && (
+          <View style={styles.badge}>
+            <Tag label={badge} tone={tone} />
+          </View>
+        )}
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { flexGrow: 1, flexShrink: 1 },
+  card: { flexGrow: 1, gap: spacing.xs },
+  badge: { position: 'absolute', top: spacing.sm, right: spacing.xs },
+});

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { Tag } from '@/components/common/Tag';
+import { Touchable } from '@/components/common/Touchable';
+import { STATUS_APPEARANCES } from '@/components/reports/reportAppearance';
+import { ReportHeading } from '@/components/reports/ReportHeading';
+import { formatCoordinates } from '@/lib/coordinates';
+import { formatCount } from '@/lib/formatting';
+import { REPORT_STATUS_LABELS } from '@/lib/report';
+import { formatRefCode } from '@/lib/reportCode';
+import type { AdminReport } from '@/services/api/generated';
+import { colors, spacing } from '@/theme';
+
+export function ReportQueueCard({ report }: { report: AdminReport }): ReactElement {
+  const { id, refCode, status, description, zoneName, photoKeys } = report;
+  return (
+    <Touchable onPress={() => router.navigate(`/admin/reports/${id}`)}>
+      <Card style={styles.card}>
+        <ReportHeading report={report} />
+        {description !== '' && <AppText numberOfLines={2}>{description}</AppText>}
+        <View style={styles.place}>
+          <MapPinIcon size={16} color={colors.textSecondary} />
+          <AppText
+            variant="caption"
+            color={colors.textSecondary}
+            numberOfLines={1}
+            style={styles.placeName}
+          >
+            {zoneName ?? formatCoordinates(report)}
+          </AppText>
+        </View>
+        <View style={styles.tags}>
+          <Tag label={REPORT_STATUS_LABELS[status]} {...STATUS_APPEARANCES[status]} />
+          {photoKeys.length > 0 && (
+            <Tag label={formatCount(photoKeys.length, 'photo')} tone="neutral" icon={CameraIcon} />
+          )}
+          <AppText variant="tag" color={colors.textSecondary} style={styles.code}>
+            {formatRefCode(refCode)}
+          </AppText>
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
+  place: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  placeName: { flex: 1 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  code: { marginLeft: 'auto' },
+});

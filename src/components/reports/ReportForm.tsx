@@ -1,0 +1,117 @@
+import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { DiscardDialog } from '@/components/common/DiscardDialog';
+import { ErrorNotice } from '@/components/common/ErrorNotice';
+import { ListGroup } from '@/components/common/ListGroup';
+import { Notice } from '@/components/common/Notice';
+import { OfflineNotice } from '@/components/common/OfflineNotice';
+import { Screen } from '@/components/common/Screen';
+import { TextField } from '@/components/common/TextField';
+import { DateTimeRow } from '@/components/form/DateTimeRow';
+import { LocationRow } from '@/components/form/LocationRow';
+import { PhotoField } from '@/components/form/PhotoField';
+import { useFieldScroll } from '@/hooks/form/useFieldScroll';
+import { useReportForm } from '@/hooks/reports/useReportForm';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { MAX_REPORT_DESCRIPTION_LENGTH } from '@/lib/reportForm';
+import { coversPoint } from '@/lib/zoneGeometry';
+import type { ZoneShape } from '@/services/zones/zoneStorage';
+import { spacing } from '@/theme';
+
+import { CategoryField } from './CategoryField';
+import { IdentityBanner } from './IdentityBanner';
+import { ZonePinField } from './ZonePinField';
+
+interface ReportFormProps {
+  /** The zone that the report is about. The phone's position is then used only inside it. */
+  shape: ZoneShape | null;
+  onQueued: (reportId: string) => void;
+}
+
+export function ReportForm({ shape, onQueued }: ReportFormProps): ReactElement {
+  const { scrollRef, trackFields, scrollToFirstError } = useFieldScroll();
+  const form = useReportForm({
+    acceptsFix: (fix) => shape === null || coversPoint(shape.polygons, fix),
+    onInvalid: scrollToFirstError,
+    onQueued,
+  });
+  const guard = useDiscardGuard(form.hasInput);
+  const { values, errors, changeField } = form;
+  const hasZoneMap = shape !== null && (values.location === null || values.location.isPinned);
+
+  return (
+    <Screen
+      title="Report"
+      backKind="close"
+      background="surface"
+      scrollRef={scrollRef}
+      footer={
+        <>
+          <ErrorNotice error={form.saveError} />
+          <Button label="Send report" isBusy={form.isSubmitting} onPress={form.submitReport} />
+        </>
+      }
+    >
+      <IdentityBanner
+        title="Your identity is not attached."
+        message="You’ll get a code to follow your report."
+      />
+      <OfflineNotice message="Your report will wait on this phone. The code comes once it is sent." />
+      {form.isRestored && (
+        <Notice tone="info" icon={NotePencilIcon} message="This is the report you didn’t finish." />
+      )}
+      <View onLayout={trackFields('category')}>
+        <CategoryField
+          value={values.category}
+          error={errors.category?.message}
+          onChange={(category) => changeField('category', category)}
+        />
+      </View>
+      <View onLayout={trackFields('location', 'observedAt')} style={styles.whereAndWhen}>
+        {hasZoneMap && (
+          <ZonePinField
+            shape={shape}
+            pin={values.location}
+            onChange={(pin) => changeField('location', pin)}
+          />
+        )}
+        <ListGroup variant="outlined">
+          <LocationRow
+            value={values.location}
+            placeholder={shape ? 'Tap the map to place a pin' : undefined}
+            error={errors.location?.message}
+            onChange={(location) => changeField('location', location)}
+          />
+          <DateTimeRow
+            value={new Date(values.observedAt)}
+            getRange={(now) => ({ maximumDate: now })}
+            error={errors.observedAt?.message}
+            onChange={(date) => changeField('observedAt', date.toISOString())}
+          />
+        </ListGroup>
+      </View>
+      <View onLayout={trackFields('description')}>
+        <TextField
+          label="Description"
+          multiline
+          isRequired={values.category === 'other'}
+          placeholder="What happened? Boats, gear, how many…"
+          hint="Keep yourself out of the text and photos: your name, your boat, your face."
+          maxLength={MAX_REPORT_DESCRIPTION_LENGTH}
+          value={values.description}
+          error={errors.description?.message}
+          onChangeText={(description) => changeField('description', description)}
+        />
+      </View>
+      <PhotoField photos={values.photos} onChange={form.changePhotos} />
+      <DiscardDialog guard={guard} title="Discard this report?" onDiscard={form.discardInput} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  whereAndWhen: { gap: spacing.sm },
+});
