@@ -1,0 +1,1 @@
+export { ScienceScreen as default } from '@/components/admin/science/ScienceScreen';

@@ -1,0 +1,1 @@
+export { ZoneImportScreen as default } from '@/components/admin/zones/import/ZoneImportScreen';

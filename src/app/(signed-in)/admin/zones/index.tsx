@@ -1,0 +1,1 @@
+export { AdminZonesScreen as default } from '@/components/admin/zones/AdminZonesScreen';

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { colors, spacing } from '@/theme';
+
+export function SectionHeading({ title, hint }: { title: string; hint: string }): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <AppText role="heading" variant="cardTitle">
+        {title}
+      </AppText>
+      <AppText variant="caption" color={colors.textSecondary}>
+        {hint}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: 2, paddingTop: spacing.sm, paddingHorizontal: spacing.xxs },
+});

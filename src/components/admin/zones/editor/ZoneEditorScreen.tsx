@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import { QueryContent } from '@/components/common/QueryContent';
+import { Screen } from '@/components/common/Screen';
+import { useAdminZone } from '@/hooks/adminZones/useAdminZones';
+
+import { ZoneForm } from './ZoneForm';
+
+export function ZoneEditorScreen({ zoneId }: { zoneId: string }): ReactElement {
+  const query = useAdminZone(zoneId);
+  return query.data ? (
+    <ZoneForm zone={query.data} />
+  ) : (
+    <Screen title="Edit zone" backKind="close">
+      <QueryContent query={query}>{() => null}</QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,140 @@
+import { useRef, useState } from 'react';
+
+import { useAccount, useProfile } from '@/hooks/useAccount';
+import { useServices } from '@/hooks/useServices';
+import {
+  createImportParameters,
+  MAX_FILE_BYTES,
+  suggestImportChoices,
+  type ImportChoices,
+} from '@/lib/adminZoneImport';
+import { ApiError } from '@/lib/errors';
+import {
+  fetchZoneFileInspection,
+  sendZoneImport,
+  type ZoneFileUpload,
+} from '@/services/api/adminZones';
+import type { ZoneFileInspection, ZoneImportResponse } from '@/services/api/generated';
+import type { PickedDocument } from '@/services/device/files';
+
+import { useRefreshZones } from './useAdminZones';
+
+export interface ImportDraft {
+  file: PickedDocument;
+  inspection: ZoneFileInspection;
+  choices: ImportChoices;
+}
+
+export type ImportState =
+  | { step: 'file' }
+  | { step: 'names' | 'types'; draft: ImportDraft }
+  | { step: 'preview'; draft: ImportDraft; preview: ZoneImportResponse }
+  | { step: 'result'; result: ZoneImportResponse; hasReplacedBoundaries: boolean };
+
+export interface ImportTransfer {
+  purpose: 'inspection' | 'preview' | 'import';
+  fileName: string;
+  /** From 0 to 1. At 1 the server is processing the file. */
+  uploadedShare: number;
+}
+
+export interface ZoneImport {
+  state: ImportState;
+  /** Set while a request with the file is in flight. */
+  transfer: ImportTransfer | null;
+  error: unknown;
+  setState(state: ImportState): void;
+  updateChoices(changes: Partial<ImportChoices>): void;
+  pickFile(): void;
+  previewImport(draft: ImportDraft): void;
+  importZones(draft: ImportDraft, replaceChanged: boolean): void;
+}
+
+/** The server keeps no file between steps, so each request uploads it again. */
+export function useZoneImport(): ZoneImport {
+  const { client } = useAccount();
+  const { organisations } = useProfile();
+  const { adapters, toasts } = useServices();
+  const refreshZones = useRefreshZones();
+  const [state, setState] = useState<ImportState>({ step: 'file' });
+  const [transfer, setTransfer] = useState<ImportTransfer | null>(null);
+  const [error, setError] = useState<unknown>(null);
+  const isRunning = useRef(false);
+
+  async function runStep(getNextState: () => Promise<ImportState>): Promise<void> {
+    if (isRunning.current) {
+      return;
+    }
+    isRunning.current = true;
+    setError(null);
+    try {
+      setState(await getNextState());
+    } catch (stepError) {
+      adapters.system.playHaptic('warning');
+      setError(stepError);
+    } finally {
+      isRunning.current = false;
+      setTransfer(null);
+    }
+  }
+
+  function startUpload(
+    { name, uploadPart }: PickedDocument,
+    purpose: ImportTransfer['purpose'],
+  ): ZoneFileUpload {
+    setTransfer({ purpose, fileName: name, uploadedShare: 0 });
+    return {
+      part: uploadPart,
+      // axios throttles progress events, so the last one can follow the response.
+      onProgress: (uploadedShare) =>
+        setTransfer((current) => current && { ...current, uploadedShare }),
+    };
+  }
+
+  async function inspectPickedFile(): Promise<ImportState> {
+    const file = await adapters.documentPicker.pickDocument();
+    if (!file) {
+      return { step: 'file' };
+    }
+    if ((file.sizeBytes ?? 0) > MAX_FILE_BYTES) {
+      throw new ApiError('refused', 'file_too_large', `sizeBytes exceeds ${MAX_FILE_BYTES}`);
+    }
+    const inspection = await fetchZoneFileInspection(client, startUpload(file, 'inspection'));
+    const choices = suggestImportChoices(inspection, organisations[0]?.id ?? null);
+    return { step: 'names', draft: { file, inspection, choices } };
+  }
+
+  async function requestPreview(draft: ImportDraft): Promise<ImportState> {
+    const parameters = { ...createImportParameters(draft.choices), dryRun: true };
+    const preview = await sendZoneImport(client, startUpload(draft.file, 'preview'), parameters);
+    return { step: 'preview', draft, preview };
+  }
+
+  async function requestImport(draft: ImportDraft, replaceChanged: boolean): Promise<ImportState> {
+    const parameters = { ...createImportParameters(draft.choices), replaceChanged };
+    const result = await sendZoneImport(client, startUpload(draft.file, 'import'), parameters);
+    refreshZones();
+    toasts.showSuccess('Zones imported');
+    return { step: 'result', result, hasReplacedBoundaries: replaceChanged };
+  }
+
+  return {
+    state,
+    transfer,
+    error,
+    setState: (nextState) => {
+      setError(null);
+      setState(nextState);
+    },
+    updateChoices: (changes) => {
+      if ('draft' in state) {
+        const { draft } = state;
+        setState({ ...state, draft: { ...draft, choices: { ...draft.choices, ...changes } } });
+      }
+    },
+    pickFile: () => void runStep(inspectPickedFile),
+    previewImport: (draft) => void runStep(() => requestPreview(draft)),
+    importZones: (draft, replaceChanged) =>
+      void runStep(() => requestImport(draft, replaceChanged)),
+  };
+}
