@@ -1,14 +1,39 @@
 import { z } from 'zod';
 
+import type { LocationPermission } from '@/services/device/location';
+import type { NotificationPermission } from '@/services/device/notifier';
+
 import type { Profile } from './profile';
 
-const PERMISSION_STEPS = ['location', 'backgroundLocation', 'notifications'] as const;
+export const PERMISSION_STEPS = ['location', 'backgroundLocation', 'notifications'] as const;
+export const ONBOARDING_STEPS = ['profile', ...PERMISSION_STEPS, 'science'] as const;
+
+/** The stores require this statement before every prompt for background location. */
+export const BACKGROUND_LOCATION_DISCLOSURE =
+  'Shoalbook uses your location to alert you when you enter a protected area, even when the app is closed or not in use.';
 
 /** Permissions belong to the phone, so their answers outlive a sign-out. */
 export const answeredPermissionStepsSchema = z.array(z.enum(PERMISSION_STEPS));
 
 export type PermissionStep = (typeof PERMISSION_STEPS)[number];
-export type OnboardingStep = 'profile' | PermissionStep | 'science';
+export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
+
+export interface Permissions {
+  location: LocationPermission;
+  notifications: NotificationPermission;
+}
+
+/** The steps that the system has answered, or that cannot help while there is no location. */
+export function listSkippedSteps({ location, notifications }: Permissions): PermissionStep[] {
+  const hasLocation = location === 'foreground' || location === 'background';
+  const isNeededByStep = {
+    location: location === 'undetermined',
+    backgroundLocation: location === 'foreground',
+    // Zone alerts are the only notifications.
+    notifications: hasLocation && notifications === 'undetermined',
+  };
+  return PERMISSION_STEPS.filter((step) => !isNeededByStep[step]);
+}
 
 /** The first unanswered step, or `null` when onboarding is complete. */
 export function getOnboardingStep(

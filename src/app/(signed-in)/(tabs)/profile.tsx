@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { TabHeader } from '@/components/common/TabHeader';
+import { ProfileScreen } from '@/components/profile/ProfileScreen';
 
-export default function TabScreen(): ReactElement {
-  return <TabHeader title="profile" subtitle="News from your coast" illustration="dolphin" />;
+export default function ProfileRoute(): ReactElement {
+  return <ProfileScreen />;
 }

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { ExportScreen } from '@/components/account/ExportScreen';
+
+export default function ExportRoute(): ReactElement {
+  return <ExportScreen />;
+}

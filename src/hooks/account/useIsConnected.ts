@@ -1,0 +1,8 @@
+import { useStore } from 'zustand';
+
+import { useServices } from '@/hooks/useServices';
+
+/** Unlike `useIsOnline`, it stays `true` after a timeout, so that a button can offer the retry. */
+export function useIsConnected(): boolean {
+  return useStore(useServices().connectivity.store, (state) => state.isConnected);
+}

@@ -1,0 +1,11 @@
+import { useServices } from '@/hooks/useServices';
+import { verifySignInCode } from '@/services/api/auth';
+
+import { useAction, type Action } from './useAction';
+
+export function useVerifyCode(email: string): Action<[code: string]> {
+  const { publicClient, session } = useServices();
+  return useAction(async (code: string) =>
+    session.signIn(await verifySignInCode(publicClient, email, code)),
+  );
+}
