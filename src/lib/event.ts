@@ -49,3 +49,16 @@ export function describePlaces({ capacity, rsvpCount }: EventResponse): string {
   }
   return capacity === 1 ? '1 place left' : `${capacity - rsvpCount} of ${capacity} places left`;
 }
+
+/** Splits `events`, which is sorted latest first. The nearest to `now` leads each group. */
+export function groupEventsByStart(
+  events: readonly EventResponse[],
+  now: Date,
+): Record<'upcoming' | 'past', EventResponse[]> {
+  const isUpcoming = (event: EventResponse): boolean =>
+    !event.cancelled && !hasEventStarted(event, now);
+  return {
+    upcoming: events.filter(isUpcoming).reverse(),
+    past: events.filter((event) => !isUpcoming(event)),
+  };
+}

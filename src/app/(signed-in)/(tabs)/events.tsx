@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { TabHeader } from '@/components/common/TabHeader';
-
-export default function TabScreen(): ReactElement {
-  return <TabHeader title="events" subtitle="News from your coast" illustration="dolphin" />;
-}
+export { EventsScreen as default } from '@/components/events/EventsScreen';

@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect } from './support';
+import { getPostCard, publishPost, reportPost, test } from './support/community';
+
+// A post of one test would raise the "New posts" pill in another.
+test.describe.configure({ mode: 'default' });
+
+function createPostText(): string {
+  return `Bait ball off the breakwater ${randomUUID().slice(0, 4)}`;
+}
+
+test('a second user sees a post, a like and a comment arrive live', async ({
+  page,
+  createPhone,
+  createMember,
+  signIn,
+}) => {
+  const text = createPostText();
+  const readerPhone = await createPhone();
+  const readerPage = readerPhone.page;
+  await signIn(await createMember('Noor'), { url: '/community', phone: readerPhone });
+  await expect(readerPage.getByRole('article').first()).toBeVisible();
+  await signIn(await createMember('Ines'), { url: '/community' });
+
+  await page.getByRole('button', { name: 'Post', exact: true }).click();
+  await page.getByLabel('Your post').fill(text);
+  await page.getByRole('button', { name: 'Post', exact: true }).click();
+  await expect(getPostCard(page, text)).toBeInViewport();
+  const readerCard = getPostCard(readerPage, text);
+  await expect(readerPage.getByRole('button', { name: 'New posts' })).toBeVisible();
+  await expect(readerCard).toBeHidden();
+  await readerPage.getByRole('button', { name: 'New posts' }).click();
+  await expect(readerCard).toBeInViewport();
+
+  await getPostCard(page, text).getByRole('button', { name: 'Like, 0 likes' }).click();
+  await expect(readerCard.getByRole('button', { name: 'Like, 1 like' })).toBeVisible();
+
+  await readerCard.getByRole('button', { name: 'Comment, 0 comments' }).click();
+  await expect(readerPage.getByText('No comments yet.')).toBeVisible();
+  await getPostCard(page, text).getByRole('button', { name: 'Comment, 0 comments' }).click();
+  await page.getByLabel('Your comment').fill('Anchovies, mostly.');
+  await page.getByRole('button', { name: 'Send comment' }).click();
+  await expect(readerPage.getByText('Anchovies, mostly.')).toBeVisible();
+});
+
+test('a post that failed offline keeps its text and photo across a restart', async ({
+  page,
+  phone,
+  createMember,
+  signIn,
+}) => {
+  const text = createPostText();
+  await signIn(await createMember('Ines'), { url: '/posts/new' });
+  await page.getByLabel('Your post').fill(text);
+  await page.getByRole('button', { name: 'Add photo' }).click();
+  await phone.pickPhoto(page.getByRole('button', { name: 'Choose from library' }));
+  await expect(page.getByRole('button', { name: 'View photo 1' })).toBeVisible();
+  await phone.setOffline(true);
+  await page.getByRole('button', { name: 'Post', exact: true }).click();
+  await expect(page.getByText(/Your post is kept here/)).toBeVisible();
+
+  await page.reload();
+  await phone.setOffline(false);
+  await expect(page.getByLabel('Your post')).toHaveValue(text);
+  await page.getByRole('button', { name: 'Post', exact: true }).click();
+
+  await expect(getPostCard(page, text).getByRole('button', { name: /View photo/ })).toBeVisible();
+});
+
+test('three reports hide a post, and an admin restores it', async ({
+  page,
+  createPhone,
+  createMember,
+  signIn,
+}) => {
+  const text = createPostText();
+  const post = await publishPost(await createMember('Ines'), text);
+  await reportPost(await createMember('Noor'), post.id, 'spam');
+  await reportPost(await createMember('Kai'), post.id, 'spam');
+  await signIn(await createMember('Lee'), { url: '/community' });
+
+  await getPostCard(page, text)
+    .getByRole('button', { name: /^Options/ })
+    .click();
+  await page.getByRole('button', { name: /Report post/ }).click();
+  await page.getByRole('radio', { name: 'Offensive or harmful' }).click();
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await expect(getPostCard(page, text)).toBeHidden();
+
+  const adminPhone = await createPhone();
+  await signIn('admin', { url: '/admin/moderation', phone: adminPhone });
+  const hiddenCard = getPostCard(adminPhone.page, text);
+  await expect(hiddenCard.getByText('Spam or advertising · 2')).toBeVisible();
+  await hiddenCard.getByRole('button', { name: 'Restore' }).click();
+  await expect(hiddenCard).toBeHidden();
+
+  await page.goto(`/posts/${post.id}`);
+  await expect(getPostCard(page, text)).toBeVisible();
+});

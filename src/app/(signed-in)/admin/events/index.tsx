@@ -1,0 +1,1 @@
+export { AdminEventListScreen as default } from '@/components/admin/events/AdminEventListScreen';

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { PostScreen } from '@/components/community/PostScreen';
+
+export default function PostRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <PostScreen postId={id} />;
+}

@@ -1,0 +1,1 @@
+export { MyEventsScreen as default } from '@/components/events/MyEventsScreen';

@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { EmptyState } from '@/components/common/EmptyState';
+import { PagedList } from '@/components/common/PagedList';
+import { Screen } from '@/components/common/Screen';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { useModerationQueue, type ModerationKind } from '@/hooks/community/useModeration';
+import { colors, sizes, spacing } from '@/theme';
+
+import { ModerationCard } from './ModerationCard';
+
+const KIND_OPTIONS = [
+  { value: 'post', label: 'Posts' },
+  { value: 'comment', label: 'Comments' },
+] as const;
+
+const TEXTS = {
+  post: {
+    explanation: 'Hidden after three reports. The same three can’t hide a restored post again.',
+    emptyTitle: 'No hidden posts',
+    emptyMessage: 'A post waits here once three people have reported it.',
+  },
+  comment: {
+    explanation: 'Reported comments stay visible until you remove them.',
+    emptyTitle: 'No reported comments',
+    emptyMessage: 'A comment waits here as soon as someone reports it.',
+  },
+};
+
+export function ModerationScreen(): ReactElement {
+  const [kind, setKind] = useState<ModerationKind>('post');
+  const query = useModerationQueue(kind);
+  const items = query.data ?? [];
+  const { explanation, emptyTitle, emptyMessage } = TEXTS[kind];
+  return (
+    <Screen title="Moderation" isScrollable={false}>
+      <View style={styles.section}>
+        <SegmentedControl
+          accessibilityLabel="Queue"
+          options={KIND_OPTIONS}
+          value={kind}
+          onChange={setKind}
+        />
+      </View>
+      <PagedList
+        key={kind}
+        query={query}
+        items={items}
+        renderItem={(content) => <ModerationCard kind={kind} content={content} />}
+        header={
+          items.length > 0 && (
+            <AppText variant="caption" color={colors.textSecondary} style={styles.section}>
+              {explanation}
+            </AppText>
+          )
+        }
+        emptyState={<EmptyState illustration="dolphin" title={emptyTitle} message={emptyMessage} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.sm },
+});

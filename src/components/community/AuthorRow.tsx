@@ -1,0 +1,47 @@
+import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Avatar } from '@/components/common/Avatar';
+import { IconButton } from '@/components/common/IconButton';
+import { formatByline } from '@/lib/feedLabels';
+import type { PostResponse } from '@/services/api/generated';
+import { colors, spacing } from '@/theme';
+
+interface AuthorRowProps {
+  content: Pick<PostResponse, 'author' | 'createdAt'>;
+  avatarSize?: number;
+  menu?: { label: string; onPress: () => void };
+}
+
+export function AuthorRow({
+  content: { author, createdAt },
+  avatarSize,
+  menu,
+}: AuthorRowProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Avatar name={author.displayName} size={avatarSize} />
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {author.displayName}
+        </AppText>
+        <AppText variant="caption" color={colors.textSecondary}>
+          {formatByline(author, createdAt, new Date())}
+        </AppText>
+      </View>
+      {menu && (
+        <View style={styles.menu}>
+          <IconButton icon={DotsThreeIcon} variant="plain" {...menu} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  texts: { flex: 1 },
+  menu: { marginVertical: -spacing.xxs, marginHorizontal: -spacing.sm },
+});
