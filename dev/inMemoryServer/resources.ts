@@ -1,9 +1,11 @@
 import type { UserProfile } from '@/services/api/generated';
 
 import { createAuthResource } from './auth';
+import { createCommunityResource } from './community';
 import { createEntriesResource } from './entries';
 import { createEventsResource } from './events';
 import { createMediaResource } from './media';
+import { createModerationResource } from './moderation';
 import { createProjectsResource } from './projects';
 import { createReportsResource } from './reports';
 import { createSpeciesResource } from './species';
@@ -21,6 +23,8 @@ export function createResources(user: UserProfile) {
     zones,
     auth: createAuthResource(users),
     entries: createEntriesResource(users, media),
+    community: createCommunityResource(users),
+    moderation: createModerationResource(),
     events: createEventsResource(),
     projects: createProjectsResource(),
     reports: createReportsResource(),
