@@ -35,7 +35,7 @@ type ProjectsState = z.infer<typeof projectsStateSchema>;
 export interface Projects {
   store: StoreApi<ProjectsState>;
   /** Why the last refresh failed, or `null`. */
-  refreshStatus: StoreApi<{ error: unknown }>;
+  refreshStatus: StoreApi<{ error: Error | null }>;
   /** The user's records of all projects, the latest first. */
   collection: Collection<ProjectRecord>;
   channel: OutboxChannel<ProjectRecord>;
@@ -65,7 +65,7 @@ export async function openProjects({
     schema: projectRecordSchema,
     getSortKey: (record) => record.recordedAt + record.id,
   });
-  const refreshStatus = createStore<{ error: unknown }>(() => ({ error: null }));
+  const refreshStatus = createStore<{ error: Error | null }>(() => ({ error: null }));
 
   async function restoreRecords(project: Project): Promise<void> {
     const isRestored = state.store.getState().restoredProjectIds.includes(project.id);
@@ -87,7 +87,7 @@ export async function openProjects({
         await restoreRecords(project);
       }
     } catch (error) {
-      refreshStatus.setState({ error });
+      refreshStatus.setState({ error: error as Error });
       throw error;
     }
   }

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import { QueryContent } from '@/components/common/QueryContent';
+import { Screen } from '@/components/common/Screen';
+import { useAdminProject } from '@/hooks/projects/useAdminProjects';
+
+import { ProjectEditor } from './ProjectEditor';
+
+export function EditProjectScreen({ projectId }: { projectId: string }): ReactElement {
+  const query = useAdminProject(projectId);
+  return query.data ? (
+    <ProjectEditor project={query.data} />
+  ) : (
+    <Screen title="Edit project" backKind="close">
+      <QueryContent query={query}>{() => null}</QueryContent>
+    </Screen>
+  );
+}

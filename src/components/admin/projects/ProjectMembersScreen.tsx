@@ -1,0 +1,124 @@
+import { UserMinusIcon } from 'phosphor-react-native/src/icons/UserMinus';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Avatar } from '@/components/common/Avatar';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { EmptyState } from '@/components/common/EmptyState';
+import { ErrorNotice } from '@/components/common/ErrorNotice';
+import { IconButton } from '@/components/common/IconButton';
+import { ListGroup } from '@/components/common/ListGroup';
+import { ListRow } from '@/components/common/ListRow';
+import { PagedList } from '@/components/common/PagedList';
+import { Screen } from '@/components/common/Screen';
+import { useProjectMembers, useRemoveProjectMember } from '@/hooks/projects/useProjectMembers';
+import { useServices } from '@/hooks/useServices';
+import { formatCount } from '@/lib/formatting';
+import type { ProjectMemberResponse } from '@/services/api/generated';
+import { sizes, spacing, tones } from '@/theme';
+
+import { AddMemberForm } from './AddMemberForm';
+
+interface RemoveMemberDialogProps {
+  projectId: string;
+  member: ProjectMemberResponse;
+  onClose: () => void;
+}
+
+function RemoveMemberDialog({ projectId, member, onClose }: RemoveMemberDialogProps): ReactElement {
+  const { toasts } = useServices();
+  const removeMember = useRemoveProjectMember(projectId);
+
+  function confirmRemoval(): void {
+    removeMember.mutate(member.id, {
+      onSuccess: () => {
+        onClose();
+        toasts.showSuccess('Member removed');
+      },
+    });
+  }
+
+  return (
+    <ConfirmDialog
+      title="Remove this member?"
+      message={`${member.email} can’t add records any more. Those already sent stay in the project.`}
+      confirmLabel="Remove"
+      isDestructive
+      isBusy={removeMember.isPending}
+      onConfirm={confirmRemoval}
+      onCancel={onClose}
+    >
+      <ErrorNotice error={removeMember.error} />
+    </ConfirmDialog>
+  );
+}
+
+export function ProjectMembersScreen({ projectId }: { projectId: string }): ReactElement {
+  const query = useProjectMembers(projectId);
+  const members = query.data ?? [];
+  const [memberToRemove, setMemberToRemove] = useState<ProjectMemberResponse | null>(null);
+
+  function renderMember(member: ProjectMemberResponse): ReactElement {
+    return (
+      <ListGroup>
+        <ListRow
+          title={member.email}
+          leading={<Avatar name={member.email} />}
+          trailing={
+            <IconButton
+              icon={UserMinusIcon}
+              label={`Remove ${member.email}`}
+              variant="plain"
+              color={tones.danger.foreground}
+              onPress={() => setMemberToRemove(member)}
+            />
+          }
+        />
+      </ListGroup>
+    );
+  }
+
+  return (
+    <Screen title="Members" isScrollable={false}>
+      <PagedList
+        query={query}
+        items={members}
+        renderItem={renderMember}
+        header={
+          <View style={styles.header}>
+            <AddMemberForm projectId={projectId} />
+            {members.length > 0 && (
+              <AppText role="heading" variant="cardTitle">
+                {formatCount(members.length, 'member')}
+              </AppText>
+            )}
+          </View>
+        }
+        emptyState={
+          <EmptyState
+            illustration="seal"
+            title="No members yet"
+            message="Only members see this project and its form."
+          />
+        }
+      />
+      {memberToRemove && (
+        <RemoveMemberDialog
+          projectId={projectId}
+          member={memberToRemove}
+          onClose={() => setMemberToRemove(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: spacing.md,
+    paddingHorizontal: sizes.screenMargin,
+    paddingTop: spacing.xxs,
+    paddingBottom: spacing.sm,
+  },
+});

@@ -1,0 +1,123 @@
+import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { ListGroup } from '@/components/common/ListGroup';
+import { ListRow } from '@/components/common/ListRow';
+import { PhotoImage } from '@/components/common/PhotoImage';
+import { Touchable } from '@/components/common/Touchable';
+import { PhotoViewer } from '@/components/form/PhotoViewer';
+import { useAdapters } from '@/hooks/useServices';
+import { useMapZones } from '@/hooks/zones/useMapZones';
+import { createBoundsAround, formatCoordinates, type Coordinates } from '@/lib/coordinates';
+import { formatDayAndTime } from '@/lib/formatting';
+import type { Photo } from '@/lib/photo';
+import { findFieldPhoto, type ProjectField, type RecordAnswers } from '@/lib/project';
+import { formatAnswer } from '@/lib/projectLabels';
+import { colors, radii, spacing } from '@/theme';
+
+const MAP_RADIUS_DEGREES = 0.05;
+
+function PhotoAnswer({ photo, label }: { photo: Photo; label: string }): ReactElement {
+  const [isViewing, setIsViewing] = useState(false);
+  return (
+    <>
+      <Touchable aria-label={`View ${label}`} onPress={() => setIsViewing(true)}>
+        <PhotoImage photo={photo} accessibilityLabel="" style={styles.photo} />
+      </Touchable>
+      {isViewing && <PhotoViewer photos={[photo]} onDismiss={() => setIsViewing(false)} />}
+    </>
+  );
+}
+
+function AnswerRow({
+  field,
+  record,
+}: {
+  field: ProjectField;
+  record: RecordAnswers;
+}): ReactElement {
+  const answer = record.values[field.key];
+  const photo = findFieldPhoto(record, field.key);
+  return (
+    <View style={[styles.answer, photo && styles.photoAnswer]}>
+      <AppText color={colors.textSecondary} style={styles.text}>
+        {field.label}
+      </AppText>
+      {photo && <PhotoAnswer photo={photo} label={field.label} />}
+      {answer !== undefined && (
+        <AppText variant="bodyStrong" selectable style={styles.text}>
+          {formatAnswer(field, answer)}
+        </AppText>
+      )}
+      {!photo && answer === undefined && (
+        <AppText variant="caption" color={colors.textSecondary}>
+          Left blank
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function RecordMap({ lat, lng }: Coordinates): ReactElement {
+  const { MapView } = useAdapters();
+  const [bounds] = useState(createBoundsAround({ lat, lng }, MAP_RADIUS_DEGREES));
+  return (
+    <View style={styles.map}>
+      <MapView
+        accessibilityLabel="Map of the record’s position"
+        isInteractive={false}
+        initialBounds={bounds}
+        zones={useMapZones(bounds)}
+        pin={{ lat, lng }}
+      />
+    </View>
+  );
+}
+
+interface RecordDetailsProps {
+  record: RecordAnswers & Coordinates & { recordedAt: string };
+  /** Shown opposite the heading of the answers. */
+  status?: ReactNode;
+  /** The `ListRow` above the time and position. */
+  children: ReactNode;
+}
+
+export function RecordDetails({ record, status, children }: RecordDetailsProps): ReactElement {
+  return (
+    <>
+      <ListGroup>
+        {children}
+        <ListRow icon={ClockIcon} title={formatDayAndTime(new Date(record.recordedAt))} />
+        <ListRow icon={MapPinIcon} title={formatCoordinates(record)} />
+      </ListGroup>
+      <Card title="Answers" accessory={status}>
+        {record.fields.map((field) => (
+          <AnswerRow key={field.key} field={field} record={record} />
+        ))}
+      </Card>
+      <RecordMap lat={record.lat} lng={record.lng} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  answer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    rowGap: spacing.xxs,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  photoAnswer: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch' },
+  text: { flexShrink: 1 },
+  photo: { width: '100%', aspectRatio: 16 / 10, borderRadius: radii.thumbnail },
+  map: { height: 160, overflow: 'hidden', borderRadius: radii.card },
+});

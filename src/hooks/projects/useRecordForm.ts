@@ -1,0 +1,52 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useState } from 'react';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+
+import { useDraft } from '@/hooks/form/useDraft';
+import { useLocationFill } from '@/hooks/form/useLocationFill';
+import {
+  createRecordInputSchema,
+  hasUserChanges,
+  listInputPhotos,
+  recordDraftSchema,
+  type RecordDraft,
+  type RecordInput,
+} from '@/lib/projectForm';
+
+export interface RecordForm {
+  /** The record's ID and form version, from the stored draft if there is one. */
+  draft: RecordDraft;
+  form: UseFormReturn<RecordInput>;
+  isRestored: boolean;
+  hasUnsavedInput: boolean;
+  deleteDraft(): Promise<void>;
+}
+
+/** Holds the form's input, fills its position from the GPS, and stores it as `draftName`. */
+export function useRecordForm(draftName: string, initialDraft: RecordDraft): RecordForm {
+  const { restoredValues, saveDraft, deleteDraft } = useDraft(draftName, recordDraftSchema);
+  const [draft] = useState(restoredValues ?? initialDraft);
+  const isRestored = restoredValues !== undefined;
+  const form = useForm({
+    resolver: zodResolver(createRecordInputSchema(draft.fields)),
+    defaultValues: draft.input,
+  });
+  const input = useWatch({ control: form.control, compute: (values: RecordInput) => values });
+
+  // Stays `true` once set, so that leaving always passes the dialog that deletes the draft.
+  const [hasUnsavedInput, setHasUnsavedInput] = useState(isRestored);
+  if (!hasUnsavedInput && hasUserChanges(input, draft.input)) {
+    setHasUnsavedInput(true);
+  }
+
+  useLocationFill(input.location, (location) =>
+    form.setValue('location', location, { shouldValidate: form.formState.isSubmitted }),
+  );
+  useEffect(() => {
+    if (hasUnsavedInput) {
+      void saveDraft({ ...draft, input }, listInputPhotos(input));
+    }
+  }, [draft, hasUnsavedInput, input, saveDraft]);
+
+  return { draft, form, isRestored, hasUnsavedInput, deleteDraft };
+}
