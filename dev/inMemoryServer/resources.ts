@@ -1,5 +1,6 @@
 import type { UserProfile } from '@/services/api/generated';
 
+import { createAdminZonesResource } from './adminZones';
 import { createAuthResource } from './auth';
 import { createCommunityResource } from './community';
 import { createEntriesResource } from './entries';
@@ -8,6 +9,7 @@ import { createMediaResource } from './media';
 import { createModerationResource } from './moderation';
 import { createProjectsResource } from './projects';
 import { createReportsResource } from './reports';
+import { createScienceResource } from './science';
 import { createSpeciesResource } from './species';
 import { createUsersResource } from './users';
 import { createZonesResource } from './zones';
@@ -21,6 +23,7 @@ export function createResources(user: UserProfile) {
     users,
     media,
     zones,
+    adminZones: createAdminZonesResource(zones),
     auth: createAuthResource(users),
     entries: createEntriesResource(users, media),
     community: createCommunityResource(users),
@@ -28,6 +31,7 @@ export function createResources(user: UserProfile) {
     events: createEventsResource(),
     projects: createProjectsResource(),
     reports: createReportsResource(),
+    science: createScienceResource(),
     species: createSpeciesResource(),
   };
 }
