@@ -12,6 +12,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   label: string;
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
+  /** With `multiline`, starts one line high and grows with the text. */
+  isCompact?: boolean;
   icon?: Icon;
   unit?: string;
   trailing?: ReactNode;
@@ -20,6 +22,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
 export function TextField({
   label,
   isLabelHidden = false,
+  isCompact = false,
   isRequired,
   hint,
   error,
@@ -57,7 +60,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[styles.input, inputProps.multiline && !isCompact && styles.multiline]}
           {...inputProps}
         />
         {unit !== undefined && <AppText color={colors.textSecondary}>{unit}</AppText>}
