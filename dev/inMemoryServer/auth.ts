@@ -65,6 +65,9 @@ export function createAuthResource(users: UsersResource): AuthResource {
         getSession,
       ),
       defineRoute<Api.SignOutData, Api.SignOutResponse>('POST', '/auth/sign-out', () => {}),
+      defineRoute<Api.RequestDeletionData, void>('POST', '/me/deletion', () => {
+        auth.tokenError = 'account_deleted';
+      }),
     ],
   };
   return auth;

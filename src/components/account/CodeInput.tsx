@@ -63,6 +63,13 @@ const styles = StyleSheet.create({
   },
   current: { borderColor: colors.primary },
   invalid: { borderColor: tones.danger.foreground },
-  // iOS sends no touches to a view whose opacity is 0.01 or less.
-  input: { position: 'absolute', width: '100%', height: '100%', opacity: 0.02, fontSize: 1 },
+  input: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    color: colors.transparent,
+    fontSize: 1,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });

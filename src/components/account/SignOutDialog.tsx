@@ -1,6 +1,8 @@
 import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
+import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
@@ -16,6 +18,7 @@ import { formatCount } from '@/lib/formatting';
 export function SignOutDialog({ onCancel }: { onCancel: () => void }): ReactElement {
   const account = useAccount();
   const { itemCount } = useUnsentWork();
+  const hasRefCodes = useStore(account.reports.refCodes, (refCodes) => refCodes.length > 0);
   const isOnline = useIsOnline();
   const [hasTriedSync, setHasTriedSync] = useState(false);
   const signOut = useAction(useServices().session.signOut);
@@ -51,6 +54,13 @@ export function SignOutDialog({ onCancel }: { onCancel: () => void }): ReactElem
           tone="warning"
           icon={WarningIcon}
           message="Not everything went through. See why under “Waiting to sync”."
+        />
+      )}
+      {hasRefCodes && (
+        <Notice
+          tone="neutral"
+          icon={FlagIcon}
+          message="Your report codes are only on this phone and won’t come back. Note them down first."
         />
       )}
       <ErrorNotice error={signOut.error} />

@@ -72,7 +72,7 @@ interface UnsentRecordCardProps {
 }
 
 export function UnsentRecordCard({ item, speciesById }: UnsentRecordCardProps): ReactElement {
-  const { diary, outbox } = useAccount();
+  const { diary, outbox, reports } = useAccount();
   const { toasts } = useServices();
   const { record, delivery } = item;
   const syncState = useSyncState(record);
@@ -81,6 +81,7 @@ export function UnsentRecordCard({ item, speciesById }: UnsentRecordCardProps): 
     diary.collection.getRecord(record.id),
     speciesById,
   );
+  const retryRecord = item.channelName === 'reports' ? reports.retryReport : outbox.retryRecord;
   const problem =
     describeDeliveryProblem(delivery) ??
     (delivery.failureCount > 0 ? 'Shoalbook had trouble receiving it. We’ll keep trying.' : null);
@@ -110,7 +111,7 @@ export function UnsentRecordCard({ item, speciesById }: UnsentRecordCardProps): 
               variant="secondary"
               isCompact
               isBusy={syncState === 'syncing'}
-              onPress={() => outbox.retryRecord(record.id).catch(toasts.showError)}
+              onPress={() => retryRecord(record.id).catch(toasts.showError)}
               style={styles.action}
             />
             {path !== null && (
