@@ -1,8 +1,10 @@
 import { createBoundsAround, type Bounds, type Coordinates } from './coordinates';
 import type { Zone } from './zone';
+import { padBounds } from './zoneGeometry';
 
 /** About 20 km to each side: an hour in a small boat. */
 const NEARBY_RADIUS_DEGREES = 0.18;
+const ZONES_MARGIN_SHARE = 0.1;
 const WORLD_BOUNDS: Bounds = [-180, -60, 180, 70];
 
 export interface HomeView {
@@ -32,5 +34,6 @@ export function getHomeView(
   if (position) return { source: 'position', bounds: createNearbyBounds(position) };
   if (newestEntry) return { source: 'entry', bounds: createNearbyBounds(newestEntry) };
   if (zones.length === 0) return { source: 'world', bounds: WORLD_BOUNDS };
-  return { source: 'zones', bounds: zones.map(({ bbox }): Bounds => bbox).reduce(mergeBounds) };
+  const zoneBounds = zones.map(({ bbox }): Bounds => bbox).reduce(mergeBounds);
+  return { source: 'zones', bounds: padBounds(zoneBounds, ZONES_MARGIN_SHARE) };
 }

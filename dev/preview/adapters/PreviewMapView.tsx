@@ -12,7 +12,10 @@ export function PreviewMapView(props: MapViewProps): ReactElement {
   return (
     <>
       <PlainMapView {...props} land={coastline.geometry.coordinates} />
-      <AppText color={colors.textSecondary} style={styles.attribution}>
+      <AppText
+        color={colors.textSecondary}
+        style={[styles.attribution, props.isInteractive === false ? styles.top : styles.bottom]}
+      >
         {coastline.properties.attribution}
       </AppText>
     </>
@@ -23,9 +26,10 @@ const styles = StyleSheet.create({
   attribution: {
     position: 'absolute',
     right: spacing.sm,
-    bottom: 0,
     fontSize: 8,
     lineHeight: 12,
     pointerEvents: 'none',
   },
+  top: { top: 0 },
+  bottom: { bottom: 0 },
 });

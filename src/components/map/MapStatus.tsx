@@ -20,9 +20,13 @@ export function MapStatus(): ReactElement {
   const isOnline = useIsOnline();
   const { zoneAlerts } = useAccount();
   const hasStartFailed = useStore(zoneAlerts.store, (state) => state.hasBackgroundStartFailed);
+  const hasAlert = useStore(zoneAlerts.store, (state) => state.alerts.length > 0);
   return (
     <View style={[styles.column, { top: insets.top + spacing.xs }]}>
-      <ZoneBanner />
+      {/* An alert takes the banner's place, and a taller banner would show below it. */}
+      <View style={[styles.banner, hasAlert && styles.hidden]}>
+        <ZoneBanner />
+      </View>
       <SessionExpiredNotice style={styles.notice} />
       {hasStartFailed && (
         <View style={styles.notice}>
@@ -53,6 +57,13 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     pointerEvents: 'box-none',
   },
+  banner: {
+    alignSelf: 'stretch',
+    alignItems: 'flex-start',
+    gap: spacing.xs,
+    pointerEvents: 'box-none',
+  },
+  hidden: { opacity: 0 },
   notice: { alignSelf: 'stretch', borderRadius: radii.inset, boxShadow: shadows.subtle },
   chip: { borderRadius: radii.round, boxShadow: shadows.subtle },
 });

@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingLeft: 14,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   texts: { flex: 1, gap: 2 },
 });

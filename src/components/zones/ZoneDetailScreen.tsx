@@ -58,7 +58,7 @@ function MissingZone(): ReactElement {
 }
 
 function ZoneDetail({ zone, spot }: { zone: Zone; spot: Coordinates | null }): ReactElement {
-  const { bounds, fix, isUserInside, otherZones } = useZoneSurroundings(zone, spot);
+  const { shape, fix, isUserInside, otherZones } = useZoneSurroundings(zone, spot);
   const { refreshZones } = useZoneDownload();
   const insets = useSafeAreaInsets();
   const mapHeight = insets.top + useWindowDimensions().height * MAP_HEIGHT_SHARE;
@@ -66,7 +66,7 @@ function ZoneDetail({ zone, spot }: { zone: Zone; spot: Coordinates | null }): R
     <View style={styles.screen}>
       <ScrollView tabIndex={0} refreshControl={<PullToRefresh onRefresh={refreshZones} />}>
         <View style={[styles.map, { height: mapHeight }]}>
-          {bounds && <ZoneMapHeader zoneName={zone.name} zoneBounds={bounds} position={fix} />}
+          {shape && <ZoneMapHeader shape={shape} position={fix} />}
         </View>
         <View style={styles.cards}>
           <ZoneSummaryCard zone={zone} isUserInside={isUserInside} />
@@ -79,6 +79,7 @@ function ZoneDetail({ zone, spot }: { zone: Zone; spot: Coordinates | null }): R
           </AppText>
         </View>
       </ScrollView>
+      <View style={[styles.statusBar, { height: insets.top }]} />
       <View style={[styles.back, { top: insets.top + spacing.xs }]}>
         <IconButton icon={CaretLeftIcon} label="Back" variant="raised" onPress={navigateBack} />
       </View>
@@ -113,6 +114,13 @@ const styles = StyleSheet.create({
     marginTop: -spacing.xxl,
     paddingHorizontal: sizes.screenMargin,
     paddingBottom: spacing.xl,
+  },
+  statusBar: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.surfaceTranslucent,
   },
   back: { position: 'absolute', left: sizes.screenMargin },
 });

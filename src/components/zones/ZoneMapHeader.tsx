@@ -1,37 +1,32 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { useAdapters } from '@/hooks/useServices';
-import { useMapZones } from '@/hooks/zones/useMapZones';
-import type { Bounds, Coordinates } from '@/lib/coordinates';
-import { padBounds } from '@/lib/zoneGeometry';
+import { convertToMapZone } from '@/hooks/zones/useMapZones';
+import type { Coordinates } from '@/lib/coordinates';
+import { getPolygonBounds, padBounds } from '@/lib/zoneGeometry';
+import type { ZoneShape } from '@/services/zones/zoneStorage';
 
 const MARGIN_SHARE = 0.25;
 /** The summary card covers the lower edge of the map. */
 const SOUTH_MARGIN_SHARE = 0.4;
 
 interface ZoneMapHeaderProps {
-  zoneName: string;
-  zoneBounds: Bounds;
+  shape: ZoneShape;
   position: Coordinates | null;
 }
 
-/** A picture of the zone among its neighbours, which fills its parent. */
-export function ZoneMapHeader({
-  zoneName,
-  zoneBounds,
-  position,
-}: ZoneMapHeaderProps): ReactElement {
+/** A picture of the zone alone, which fills its parent. */
+export function ZoneMapHeader({ shape, position }: ZoneMapHeaderProps): ReactElement {
   const { MapView } = useAdapters();
-  const initialBounds = padBounds(zoneBounds, MARGIN_SHARE, SOUTH_MARGIN_SHARE);
-  const [visibleBounds, setVisibleBounds] = useState(initialBounds);
+  const zones = useMemo(() => [convertToMapZone(shape)], [shape]);
+  const bounds = useMemo(() => getPolygonBounds(shape.polygons), [shape]);
   return (
     <MapView
-      accessibilityLabel={`Map of ${zoneName}`}
+      accessibilityLabel={`Map of ${shape.zone.name}`}
       isInteractive={false}
-      initialBounds={initialBounds}
-      zones={useMapZones(visibleBounds)}
+      initialBounds={padBounds(bounds, MARGIN_SHARE, SOUTH_MARGIN_SHARE)}
+      zones={zones}
       position={position}
-      onBoundsChange={setVisibleBounds}
     />
   );
 }

@@ -12,7 +12,7 @@ import { useZoneQuery } from './useZoneQuery';
 const PRELOAD_SHARE = 0.3;
 const NO_ZONES: readonly MapZone[] = [];
 
-function convertToMapZone({ zone: { id, name, type }, polygons }: ZoneShape): MapZone {
+export function convertToMapZone({ zone: { id, name, type }, polygons }: ZoneShape): MapZone {
   return { id, name, type, polygons };
 }
 

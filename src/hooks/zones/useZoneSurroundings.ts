@@ -1,11 +1,11 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 
-import type { Bounds, Coordinates, PositionFix } from '@/lib/coordinates';
+import type { Coordinates, PositionFix } from '@/lib/coordinates';
 import { isFixAccurate, isFixRecent } from '@/lib/fixQuality';
 import type { Zone } from '@/lib/zone';
-import { getPolygonBounds } from '@/lib/zoneGeometry';
 import { selectZonesInForce } from '@/lib/zoneRules';
 import type { ZoneLookup } from '@/services/zones/zoneLookup';
+import type { ZoneShape } from '@/services/zones/zoneStorage';
 
 import { useCurrentTime } from '../useCurrentTime';
 import { usePosition } from '../usePosition';
@@ -14,7 +14,7 @@ import { useZonesAt } from './useZonesAt';
 
 interface ZoneSurroundings {
   /** `undefined` until the geometry has been read. */
-  bounds: Bounds | undefined;
+  shape: ZoneShape | undefined;
   fix: PositionFix | null;
   isUserInside: boolean;
   /** The other zones in force at the tapped spot, else at the user, else at the zone's centre. */
@@ -27,7 +27,6 @@ export function useZoneSurroundings(zone: Zone, tappedSpot: Coordinates | null):
   const shape = useZoneQuery(
     useCallback((lookup: ZoneLookup) => lookup.loadShape(zone.id), [zone.id]),
   );
-  const bounds = useMemo(() => shape && getPolygonBounds(shape.polygons), [shape]);
   const includesZone = (zones: readonly Zone[]): boolean => zones.some(({ id }) => id === zone.id);
 
   const [west, south, east, north] = zone.bbox;
@@ -37,7 +36,7 @@ export function useZoneSurroundings(zone: Zone, tappedSpot: Coordinates | null):
   const zonesAtSpot = [zonesAtTap, zonesAtUser, zonesAtCentre].find(includesZone) ?? [];
 
   return {
-    bounds,
+    shape,
     fix,
     isUserInside: includesZone(zonesAtUser),
     otherZones: selectZonesInForce(zonesAtSpot, new Date(now)).filter(({ id }) => id !== zone.id),

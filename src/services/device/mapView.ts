@@ -28,7 +28,7 @@ export interface MapViewProps {
   initialBounds: Bounds;
   /** `false` makes the map a picture that takes no gestures. */
   isInteractive?: boolean;
-  /** Drawn with the strictest type on top. */
+  /** Drawn so that a stricter or smaller zone is never hidden. */
   zones?: readonly MapZone[];
   /** Any number: the map clusters them and mounts only those in view. */
   markers?: readonly MapMarker[];

@@ -1,5 +1,6 @@
 import type { Bounds, Coordinates } from '@/lib/coordinates';
 import { compareZones, type Zone } from '@/lib/zone';
+import { createPointTest, type PointTest } from '@/lib/zoneBands';
 import { coversPoint, selectBoxesAt, selectBoxesInView } from '@/lib/zoneGeometry';
 import type { KeyValueStorage } from '@/services/device/storage';
 
@@ -17,6 +18,19 @@ export interface ZoneLookup {
 /** Reads a zone's geometry only when its box matches, and then keeps it parsed. */
 export function createZoneLookup(storage: KeyValueStorage, boxes: readonly ZoneBox[]): ZoneLookup {
   const shapesByBox = new Map<ZoneBox, Promise<ZoneShape>>();
+  const testedShapes = new WeakSet<ZoneShape>();
+  const pointTests = new WeakMap<ZoneShape, PointTest>();
+
+  /** Bands cost more to build than one plain test, so only a second test of a zone builds them. */
+  function isPointInShape(shape: ZoneShape, coordinates: Coordinates): boolean {
+    if (!testedShapes.has(shape)) {
+      testedShapes.add(shape);
+      return coversPoint(shape.polygons, coordinates);
+    }
+    const pointTest = pointTests.get(shape) ?? createPointTest(shape.polygons, shape.zone.bbox);
+    pointTests.set(shape, pointTest);
+    return pointTest(coordinates);
+  }
 
   function loadBoxShape(box: ZoneBox): Promise<ZoneShape> {
     let shape = shapesByBox.get(box);
@@ -35,7 +49,7 @@ export function createZoneLookup(storage: KeyValueStorage, boxes: readonly ZoneB
     findZonesAt: async (coordinates) => {
       const candidates = await Promise.all(selectBoxesAt(boxes, coordinates).map(loadBoxShape));
       return candidates
-        .filter(({ polygons }) => coversPoint(polygons, coordinates))
+        .filter((shape) => isPointInShape(shape, coordinates))
         .map(({ zone }) => zone)
         .sort(compareZones);
     },

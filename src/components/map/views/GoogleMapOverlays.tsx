@@ -8,12 +8,7 @@ import { zoneColors } from '@/theme';
 
 import { convertFromLatLng, convertToLatLng } from './googleCoordinates';
 import { pinImage, positionImage } from './markerImages';
-import {
-  ZONE_FILL_OPACITY,
-  ZONE_OUTLINE_WIDTH,
-  ZONE_Z_INDEX,
-  type VisibleZone,
-} from './visibleZones';
+import { ZONE_FILL_OPACITY, ZONE_OUTLINE_WIDTH, type VisibleZone } from './visibleZones';
 
 interface ZonePolygonsProps {
   viewport: Viewport;
@@ -30,7 +25,7 @@ const TIP_ANCHOR = { x: 0.5, y: 1 };
 const FILL_ALPHA_HEX = Math.round(ZONE_FILL_OPACITY * 255).toString(16);
 
 const ZonePolygons = memo(function ZonePolygons({ viewport, visibleZones }: ZonePolygonsProps) {
-  return visibleZones.flatMap(({ zone, screenPolygons }) =>
+  return visibleZones.flatMap(({ zone, screenPolygons }, zIndex) =>
     screenPolygons.map((rings, index) => {
       const [outerRing = [], ...holes] = rings.map((ring) =>
         ring.map((point) => convertToLatLng(unprojectFromScreen(point, viewport))),
@@ -43,8 +38,8 @@ const ZonePolygons = memo(function ZonePolygons({ viewport, visibleZones }: Zone
           fillColor={zoneColors[zone.type].fill + FILL_ALPHA_HEX}
           strokeColor={zoneColors[zone.type].outline}
           strokeWidth={ZONE_OUTLINE_WIDTH}
-          zIndex={ZONE_Z_INDEX[zone.type]}
-          // Taps reach the map, which places the pin or selects the strictest zone.
+          zIndex={zIndex}
+          // Taps reach the map, which places the pin or selects the top zone.
           tappable={false}
         />
       );

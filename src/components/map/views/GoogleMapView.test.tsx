@@ -38,7 +38,7 @@ test('draws only the zones in view, the strictest on top', () => {
     ],
   });
   expect(screen.UNSAFE_getAllByType(Polygon).map((polygon) => polygon.props.zIndex)).toEqual([
-    0, 3,
+    0, 1,
   ]);
 });
 

@@ -1,11 +1,13 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { extent, sort } from 'd3-array';
 
 import type { Coordinates } from '@/lib/coordinates';
 import { projectVisiblePolygons, type ScreenPolygon } from '@/lib/mapShapes';
 import type { Viewport } from '@/lib/mapViewport';
 import type { MapViewProps, MapZone } from '@/services/device/mapView';
 
-export const ZONE_Z_INDEX = { general: 0, seasonal: 1, restricted: 2, no_take: 3 } as const;
+/** A seasonal closure often lies inside a restricted zone, and the reverse, so they share a layer. */
+const ZONE_LAYERS = { general: 0, seasonal: 1, restricted: 1, no_take: 2 } as const;
 export const ZONE_FILL_OPACITY = 0.8;
 export const ZONE_OUTLINE_WIDTH = 2;
 
@@ -14,12 +16,23 @@ export interface VisibleZone {
   screenPolygons: ScreenPolygon[];
 }
 
-/** In drawing order, so the strictest zone is last. */
+function getBoxArea(screenPolygons: ScreenPolygon[]): number {
+  const points = screenPolygons.flatMap((rings) => rings[0] ?? []);
+  const [left = 0, right = 0] = extent(points, (point) => point[0]);
+  const [top = 0, bottom = 0] = extent(points, (point) => point[1]);
+  return (right - left) * (bottom - top);
+}
+
+/** In drawing order: stricter layers last, and within a layer smaller zones last. */
 export function selectVisibleZones(zones: readonly MapZone[], viewport: Viewport): VisibleZone[] {
-  return zones
+  const visibleZones = zones
     .map((zone) => ({ zone, screenPolygons: projectVisiblePolygons(zone.polygons, viewport) }))
-    .filter(({ screenPolygons }) => screenPolygons.length > 0)
-    .sort((first, second) => ZONE_Z_INDEX[first.zone.type] - ZONE_Z_INDEX[second.zone.type]);
+    .filter(({ screenPolygons }) => screenPolygons.length > 0);
+  return sort(
+    visibleZones,
+    ({ zone }) => ZONE_LAYERS[zone.type],
+    ({ screenPolygons }) => -getBoxArea(screenPolygons),
+  );
 }
 
 function findTopZone(
@@ -34,7 +47,7 @@ function findTopZone(
     );
 }
 
-/** A tap places the pin if the map has a movable one, and otherwise presses the strictest zone. */
+/** A tap places the pin if the map has a movable one, and otherwise presses the top zone. */
 export function dispatchMapTap(
   coordinates: Coordinates,
   visibleZones: readonly VisibleZone[],
