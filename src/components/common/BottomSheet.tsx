@@ -24,42 +24,43 @@ export function BottomSheet({ title, onDismiss, children }: BottomSheetProps): R
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
-      <Modal
-        visible
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel="Dismiss"
-        style={styles.modal}
-        contentContainerStyle={styles.sheet}
-      >
-        <KeyboardAvoidingView
-          role="dialog"
-          aria-label={title}
-          behavior="padding"
-          style={styles.body}
-        >
-          <View style={styles.header}>
-            <AppText role="heading" variant="heading" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon={XIcon} label="Close sheet" onPress={onDismiss} />
-          </View>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.content,
-              { paddingBottom: Math.max(insets.bottom, spacing.lg) },
-            ]}
+      {/* It measures itself against its parent, so it must fill the screen and not the sheet. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.fill}>
+          <Modal
+            visible
+            onDismiss={onDismiss}
+            overlayAccessibilityLabel="Dismiss"
+            style={styles.modal}
+            contentContainerStyle={styles.sheet}
           >
-            {children}
-          </ScrollView>
-        </KeyboardAvoidingView>
-      </Modal>
+            <View role="dialog" aria-label={title} style={styles.body}>
+              <View style={styles.header}>
+                <AppText role="heading" variant="heading" style={styles.title}>
+                  {title}
+                </AppText>
+                <IconButton icon={XIcon} label="Close sheet" onPress={onDismiss} />
+              </View>
+              <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[
+                  styles.content,
+                  { paddingBottom: Math.max(insets.bottom, spacing.lg) },
+                ]}
+              >
+                {children}
+              </ScrollView>
+            </View>
+          </Modal>
+        </View>
+      </KeyboardAvoidingView>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   modal: { justifyContent: 'flex-end', marginTop: 0, marginBottom: 0 },
   sheet: {
     maxHeight: '88%',
