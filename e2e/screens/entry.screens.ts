@@ -82,6 +82,8 @@ test('invalid input without a position', async ({ page, signIn, captureScreen })
 
 test('questions before saving', async ({ page, phone, signIn, captureScreen }) => {
   await signIn('fresh', { url: '/entries/new', position: POSITIONS.noTake });
+  await expect(page.getByText(/entered Scorpion/)).toBeVisible();
+  await getButton(page, 'Hide zone alert').click();
   await page.getByRole('radio', { name: 'Catch' }).click();
   await chooseSpecies(page, 'California spiny lobster');
   await getButton(page, /^Date and time/).click();
@@ -103,6 +105,7 @@ test('editing', async ({ page, signIn, captureScreen }) => {
   const sighting = entries.findLast(({ behaviour }: { behaviour: string | null }) => behaviour);
   await page.goto(`/entries/${sighting.id}`);
   await expect(getButton(page, 'Save changes')).toBeVisible();
+  await expect(page.getByLabel('Map of the entry’s position')).toBeAttached();
   await captureScreen('entry-edit');
 });
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatNumberInput, parseNumberInput } from './numberInput';
 
@@ -27,9 +27,9 @@ test.each(['1,000', '1.000', '1 000'])('the whole number %p is 1000', (text) => 
 });
 
 test.each([
-  ['1,000', 'Type 1000 or 1'],
-  ['1.000', 'Type 1000 or 1'],
-  ['1,250', 'Type 1250 or 1.25'],
+  ['1,000', 'Unclear. Type 1000 or 1'],
+  ['1.000', 'Unclear. Type 1000 or 1'],
+  ['1,250', 'Unclear. Type 1250 or 1.25'],
 ])('the ambiguous decimal %p is refused with both readings', (text, error) => {
   expect(parseNumberInput(text)).toEqual({ value: null, error });
 });

@@ -57,7 +57,10 @@ export function parseNumberInput(text: string, rules: NumberRules = {}): ParsedN
     return { value: null, error: isRequired ? 'Enter a number' : null };
   }
   if (!isInteger && AMBIGUOUS_PATTERN.test(input)) {
-    return { value: null, error: `Type ${removeGrouping(input)} or ${parseDecimal(input)}` };
+    return {
+      value: null,
+      error: `Unclear. Type ${removeGrouping(input)} or ${parseDecimal(input)}`,
+    };
   }
   const isGrouped = isInteger && GROUPED_PATTERN.test(input);
   const value = parseDecimal(isGrouped ? removeGrouping(input) : input);

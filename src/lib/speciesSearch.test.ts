@@ -30,6 +30,10 @@ test('the start of a word ranks above its middle', () => {
   expect(searchNames('li').slice(0, 2)).toEqual(['Lingcod', 'California sea lion']);
 });
 
+test('a word of the displayed name ranks above a word of another name', () => {
+  expect(searchNames('sea')[0]).toBe('White seabass');
+});
+
 test('the user’s own species rank first', () => {
   expect(searchNames('bass', [SPECIES.whiteSeabass.id])).toEqual(['White seabass', 'Kelp bass']);
 });

@@ -9,20 +9,31 @@ interface IndexedSpecies {
   names: string;
   /** The same with a bar before each word: `|kelp|bass|calico|bass|`. */
   words: string;
+  /** The words of the displayed name alone: `|kelp|bass`. */
+  displayedWords: string;
 }
 
 export type SpeciesIndex = readonly IndexedSpecies[];
 
 const WORD_BREAK_PATTERN = /[\s-]+/g;
-const MATCH_RANK_COUNT = 5;
+const MATCH_RANK_COUNT = 6;
 
 const indexCache = new WeakMap<readonly Species[], SpeciesIndex>();
 
+function normalizeWords(text: string): string {
+  return normalizeSearchText(text.replace(WORD_BREAK_PATTERN, '|'));
+}
+
 function indexSpecies(species: Species): IndexedSpecies {
   const { commonName, otherNames, scientificName } = species;
-  const text = `|${[commonName ?? scientificName, ...otherNames, scientificName].join('|')}|`;
-  const words = normalizeSearchText(text.replace(WORD_BREAK_PATTERN, '|'));
-  return { species, words, names: normalizeSearchText(text) };
+  const displayedName = commonName ?? scientificName;
+  const text = `|${[displayedName, ...otherNames, scientificName].join('|')}|`;
+  return {
+    species,
+    names: normalizeSearchText(text),
+    words: normalizeWords(text),
+    displayedWords: normalizeWords(`|${displayedName}`),
+  };
 }
 
 /** Built once for each table. Short common names come first, as they are the closer matches. */
@@ -37,12 +48,13 @@ export function getSpeciesIndex(speciesList: readonly Species[]): SpeciesIndex {
   return index;
 }
 
-/** Lower is better: the displayed name, another whole name, a word's start, anywhere. */
-function getMatchRank({ names, words }: IndexedSpecies, text: string): number {
+/** Lower is better: a whole name, then a word's start, then anywhere; the displayed name first. */
+function getMatchRank({ names, words, displayedWords }: IndexedSpecies, text: string): number {
   if (names.startsWith(`|${text}|`)) return 0;
   if (names.includes(`|${text}|`)) return 1;
   if (names.startsWith(`|${text}`)) return 2;
-  return words.includes(`|${text}`) || names.includes(`|${text}`) ? 3 : 4;
+  if (displayedWords.includes(`|${text}`)) return 3;
+  return words.includes(`|${text}`) || names.includes(`|${text}`) ? 4 : 5;
 }
 
 /** Matches the words of `query` in any order. Species in `ownSpeciesIds` come first. */

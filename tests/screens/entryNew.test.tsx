@@ -115,7 +115,7 @@ describe('species search', () => {
       arrange: ({ network }) => network.setConnected(false),
     });
     await pressControl('Choose a species');
-    expect(screen.getByText('The species list isn’t on your phone yet')).toBeOnTheScreen();
+    expect(screen.getByText('No species list yet')).toBeOnTheScreen();
 
     await typeText('Search species', 'Silver fish');
     await pressControl(/Use “Silver fish”/);
@@ -180,6 +180,16 @@ describe('photos', () => {
 
     expect(screen.getAllByLabelText(/^View photo/)).toHaveLength(4);
     expect(screen.queryByLabelText('Add photo')).not.toBeOnTheScreen();
+  });
+
+  test('Save waits while a photo is being prepared', async () => {
+    const { standIns } = await renderApp(KELP_BASS_FORM_URL);
+    standIns.photoPicker.pickPhotos = () => new Promise(() => {});
+
+    await pressControl('Add photo');
+    await pressControl('Take a photo');
+
+    expect(screen.getByRole('button', { name: 'Save sighting' })).toBeDisabled();
   });
 
   test('a refused camera leads to Settings', async () => {

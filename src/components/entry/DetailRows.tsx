@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListGroup } from '@/components/common/ListGroup';
 import { Notice } from '@/components/common/Notice';
+import { PinMap } from '@/components/common/PinMap';
 import { DateTimeRow } from '@/components/form/DateTimeRow';
 import { LocationRow } from '@/components/form/LocationRow';
 import type { EntryFields } from '@/hooks/entry/useEntryForm';
@@ -39,6 +40,9 @@ export function DetailRows({ form, time, now, savedEntry }: DetailRowsProps): Re
 
   return (
     <View style={styles.section}>
+      {savedEntry && location && (
+        <PinMap pin={location} accessibilityLabel="Map of the entry’s position" height={132} />
+      )}
       <ListGroup variant="outlined">
         <LocationRow
           value={location}

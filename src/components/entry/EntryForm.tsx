@@ -60,6 +60,7 @@ function FormScreen({
   const { scrollRef, trackFields, scrollToFirstError } = useFieldScroll();
   const actions = useEntryActions(form, savedEntry, scrollToFirstError);
   const currentMinute = useCurrentMinute();
+  const [isAddingPhotos, setIsAddingPhotos] = useState(false);
   const { values, setField } = form;
   const time = values.time ?? createEntryTime(new Date(currentMinute));
 
@@ -84,7 +85,7 @@ function FormScreen({
           <ErrorNotice error={actions.error} />
           <Button
             label={savedEntry ? 'Save changes' : `Save ${values.kind}`}
-            isBusy={actions.isBusy}
+            isBusy={actions.isBusy || isAddingPhotos}
             onPress={actions.saveEntry}
           />
         </>
@@ -131,6 +132,7 @@ function FormScreen({
       <View onLayout={trackFields('photos', 'note')}>
         <PhotoAndNoteFields
           form={form}
+          onPhotoBusyChange={setIsAddingPhotos}
           onNoteKeyboardShow={() => scrollRef.current?.scrollToEnd()}
         />
       </View>

@@ -8,12 +8,14 @@ import { MAX_NOTE_LENGTH } from '@/lib/entryValidation';
 
 interface PhotoAndNoteFieldsProps {
   form: EntryFields;
+  onPhotoBusyChange: (isBusy: boolean) => void;
   /** The keyboard has opened for the note, which is the form's last field. */
   onNoteKeyboardShow: () => void;
 }
 
 export function PhotoAndNoteFields({
   form,
+  onPhotoBusyChange,
   onNoteKeyboardShow,
 }: PhotoAndNoteFieldsProps): ReactElement {
   const { photos, note } = form.values;
@@ -28,6 +30,7 @@ export function PhotoAndNoteFields({
   return (
     <PhotoField
       photos={photos}
+      onBusyChange={onPhotoBusyChange}
       error={form.getError('photos')}
       onChange={(nextPhotos) => form.setField('photos', nextPhotos)}
     >

@@ -13,16 +13,17 @@ import { usePinInput } from '@/hooks/form/usePinInput';
 import { useAccount } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
 import { useMapZones } from '@/hooks/zones/useMapZones';
+import { useZones } from '@/hooks/zones/useZones';
 import { useZonesAt } from '@/hooks/zones/useZonesAt';
-import { createBoundsAround, type Bounds, type Coordinates } from '@/lib/coordinates';
+import { createBoundsAround, type Coordinates } from '@/lib/coordinates';
 import { getFreshLocation, type FormLocation } from '@/lib/formLocation';
+import { getHomeView } from '@/lib/homeView';
 import type { MapHandle } from '@/services/device/mapView';
 import { colors, radii, shadows, sizes, spacing } from '@/theme';
 
 import { NumberField } from './NumberField';
 
 const VIEW_RADIUS_DEGREES = 0.08;
-const WORLD_BOUNDS: Bounds = [-179, -60, 179, 70];
 const AXIS_FIELDS = [
   { axis: 'lat', label: 'Latitude', hint: 'South is minus' },
   { axis: 'lng', label: 'Longitude', hint: 'West is minus' },
@@ -69,10 +70,12 @@ function PickerContent({
   const { pin, texts, errors, placePin, typeDegrees } = usePinInput(initialLocation);
   const [areErrorsShown, setAreErrorsShown] = useState(false);
   const [isAwaitingFix, setIsAwaitingFix] = useState(false);
-  const [initialBounds] = useState(() => {
-    const center = initialLocation ?? position.store.getState().fix ?? diary.listEntries()[0];
-    return center ? createBoundsAround(center, VIEW_RADIUS_DEGREES) : WORLD_BOUNDS;
-  });
+  const allZones = useZones();
+  const [initialBounds] = useState(() =>
+    initialLocation
+      ? createBoundsAround(initialLocation, VIEW_RADIUS_DEGREES)
+      : getHomeView(position.store.getState().fix, diary.listEntries()[0], allZones).bounds,
+  );
   const [bounds, setBounds] = useState(initialBounds);
   const zones = useMapZones(bounds);
   const [zone] = useZonesAt(pin);
@@ -190,7 +193,7 @@ const styles = StyleSheet.create({
   positionButton: {
     position: 'absolute',
     right: spacing.sm,
-    bottom: spacing.sm,
+    bottom: spacing.xl,
     boxShadow: shadows.raised,
   },
   fields: { flexDirection: 'row', gap: spacing.xs, marginBottom: spacing.xxs },

@@ -37,6 +37,8 @@ interface PhotoFieldProps extends FieldProps {
   photos: readonly Photo[];
   onChange: (photos: Photo[]) => void;
   maxCount?: number;
+  /** Resizing takes seconds, and a save meanwhile would leave the photos out. */
+  onBusyChange?: (isBusy: boolean) => void;
   /** Follows the tiles in their wrapping row. */
   children?: ReactNode;
 }
@@ -45,6 +47,7 @@ export function PhotoField({
   photos,
   onChange,
   maxCount = MAX_PHOTO_COUNT,
+  onBusyChange,
   children,
   ...fieldProps
 }: PhotoFieldProps): ReactElement {
@@ -112,7 +115,11 @@ export function PhotoField({
         <OptionSheet
           title="Add a photo"
           options={SOURCE_OPTIONS}
-          onSelect={pickPhotos}
+          onSelect={async (source) => {
+            onBusyChange?.(true);
+            await pickPhotos(source);
+            onBusyChange?.(false);
+          }}
           onDismiss={() => setIsChoosingSource(false)}
         />
       )}

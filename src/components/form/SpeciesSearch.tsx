@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { CloudArrowDownIcon } from 'phosphor-react-native/src/icons/CloudArrowDown';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
@@ -10,10 +9,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/common/AppText';
 import { EmptyState } from '@/components/common/EmptyState';
 import { FullScreenModal } from '@/components/common/FullScreenModal';
-import { IconBadge } from '@/components/common/IconBadge';
 import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
-import { Notice } from '@/components/common/Notice';
+import { ScreenFooter } from '@/components/common/ScreenFooter';
 import { TextField } from '@/components/common/TextField';
 import { Touchable } from '@/components/common/Touchable';
 import { useSpeciesSearch } from '@/hooks/form/useSpeciesSearch';
@@ -65,19 +63,12 @@ function SearchContent({
   onSelect,
 }: Omit<SpeciesSearchProps, 'title' | 'onDismiss'>): ReactElement {
   const insets = useSafeAreaInsets();
-  const account = useAccount();
   const [query, setQuery] = useState(initialQuery);
   const { results, isTableMissing } = useSpeciesSearch(query, allowsFreeText);
   const text = query.trim();
 
-  const freeTextRow = allowsFreeText && text !== '' && (
-    <ListRow
-      title={`Use “${text}”`}
-      subtitle="Your own words. You can match it later."
-      leading={<IconBadge icon={PencilSimpleIcon} tone="info" size={44} />}
-      onPress={() => onSelect({ speciesId: null, speciesText: text })}
-    />
-  );
+  const offersFreeText = allowsFreeText && text !== '';
+
   return (
     <>
       <View style={styles.header}>
@@ -105,15 +96,6 @@ function SearchContent({
             )
           }
         />
-        {isTableMissing && (
-          <Notice
-            tone="neutral"
-            icon={CloudArrowDownIcon}
-            title="The species list isn’t on your phone yet"
-            message={`It downloads when you have signal.${allowsFreeText ? ' For now, type the name in your own words.' : ''}`}
-            action={{ label: 'Try now', onPress: account.syncEverything }}
-          />
-        )}
       </View>
       <FlashList
         data={results}
@@ -127,9 +109,7 @@ function SearchContent({
             <AppText variant="captionStrong" color={colors.textSecondary} style={styles.heading}>
               Your species
             </AppText>
-          ) : (
-            <>{freeTextRow}</>
-          )
+          ) : null
         }
         renderItem={({ item: { reference, label, otherName } }) => (
           <Touchable aria-label={label.name} onPress={() => onSelect(reference)} style={styles.row}>
@@ -137,25 +117,81 @@ function SearchContent({
           </Touchable>
         )}
         ListEmptyComponent={
-          isTableMissing ? null : (
-            <EmptyState
-              illustration={text === '' ? 'fish' : 'cephalopod'}
-              title={text === '' ? 'What was it?' : 'No match in the list'}
-              message={
-                text === ''
-                  ? 'Search by any name you know it by. It works with no signal.'
-                  : 'Check the spelling, or try another name for it.'
-              }
-            />
-          )
+          <EmptyResults
+            isTableMissing={isTableMissing}
+            hasQuery={text !== ''}
+            allowsFreeText={allowsFreeText}
+          />
         }
       />
+      {offersFreeText && (
+        <ScreenFooter>
+          <ListRow
+            title={`Use “${text}”`}
+            subtitle="Your own words. You can match it later."
+            icon={PencilSimpleIcon}
+            tone="info"
+            onPress={() => onSelect({ speciesId: null, speciesText: text })}
+          />
+        </ScreenFooter>
+      )}
     </>
   );
 }
 
+interface EmptyResultsProps {
+  isTableMissing: boolean;
+  hasQuery: boolean;
+  allowsFreeText: boolean;
+}
+
+function EmptyResults({
+  isTableMissing,
+  hasQuery,
+  allowsFreeText,
+}: EmptyResultsProps): ReactElement {
+  const account = useAccount();
+  const [isSyncing, setIsSyncing] = useState(false);
+
+  async function downloadTable(): Promise<void> {
+    setIsSyncing(true);
+    await account.syncEverything();
+    setIsSyncing(false);
+  }
+
+  if (isTableMissing) {
+    const advice = allowsFreeText ? ' For now, type the name in your own words.' : '';
+    return (
+      <EmptyState
+        illustration="seabird"
+        title="No species list yet"
+        message={`It downloads once, as soon as you have signal.${advice}`}
+        action={{
+          label: 'Try again',
+          variant: 'secondary',
+          isBusy: isSyncing,
+          onPress: downloadTable,
+        }}
+      />
+    );
+  }
+  return hasQuery ? (
+    <EmptyState
+      illustration="cephalopod"
+      title="No match in the list"
+      message="Check the spelling, or try another name."
+    />
+  ) : (
+    <EmptyState
+      illustration="fish"
+      title="What was it?"
+      message="Search by any name you know it by. It works with no signal."
+    />
+  );
+}
+
 const styles = StyleSheet.create({
-  header: { gap: spacing.xs, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.xxs },
+  header: { paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.xxs },
   clear: { marginRight: -spacing.sm },
   list: { paddingHorizontal: sizes.screenMargin },
   heading: { paddingTop: spacing.sm, paddingBottom: spacing.xxs },

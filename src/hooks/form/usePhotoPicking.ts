@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 
-import { StorageWriteError } from '@/lib/errors';
 import type { Photo } from '@/lib/photo';
 import type { PhotoSource } from '@/services/device/files';
 
@@ -31,35 +30,35 @@ export function usePhotoPicking(
 
   async function importPhoto(uri: string): Promise<Photo> {
     const fileName = `${system.createId()}.jpg`;
-    try {
-      await photoDirectory.importFile(uri, fileName);
-    } catch (cause) {
-      throw new StorageWriteError(`Importing photo ${fileName} failed`, { cause });
-    }
+    await photoDirectory.importFile(uri, fileName);
     return { fileName, key: null };
   }
 
-  async function addPhotos(pick: Promise<string[] | 'denied'>): Promise<void> {
+  async function addPhotos(uris: string[] | 'denied'): Promise<void> {
+    if (uris === 'denied') {
+      setProblem('cameraDenied');
+      return;
+    }
     const addedPhotos: Photo[] = [];
     try {
-      const uris = await pick;
-      if (uris === 'denied') {
-        setProblem('cameraDenied');
-        return;
-      }
       for (const uri of uris) {
         addedPhotos.push(await importPhoto(uri));
       }
-    } catch (error) {
-      setProblem(error instanceof StorageWriteError ? 'storageFull' : 'unreadable');
+    } catch {
+      setProblem('storageFull');
     }
     if (addedPhotos.length > 0) {
       latest.current.onChange([...latest.current.photos, ...addedPhotos].slice(0, maxCount));
     }
   }
 
-  const recoverPhotos = useEffectEvent(() => addPhotos(photoPicker.recoverPendingPhotos()));
-  useEffect(() => void recoverPhotos(), []);
+  const addRecoveredPhotos = useEffectEvent(addPhotos);
+  useEffect(() => {
+    photoPicker.recoverPendingPhotos().then(
+      (uris) => addRecoveredPhotos(uris),
+      () => setProblem('unreadable'),
+    );
+  }, [photoPicker]);
 
   return {
     isBusy,
@@ -67,7 +66,9 @@ export function usePhotoPicking(
     pickPhotos: async (source) => {
       setProblem(null);
       setIsBusy(true);
-      await addPhotos(photoPicker.pickPhotos(source, maxCount - photos.length));
+      await photoPicker
+        .pickPhotos(source, maxCount - photos.length)
+        .then(addPhotos, () => setProblem('unreadable'));
       setIsBusy(false);
     },
   };
