@@ -98,3 +98,23 @@ test('three reports hide a post, and an admin restores it', async ({
   await page.goto(`/posts/${post.id}`);
   await expect(getPostCard(page, text)).toBeVisible();
 });
+
+test('a new post does not move a scrolled feed until the reader asks for it', async ({
+  page,
+  createMember,
+  signIn,
+}) => {
+  const text = createPostText();
+  const author = await createMember('Ines');
+  await signIn(await createMember('Noor'), { url: '/community' });
+  const readCard = getPostCard(page, 'Switched to circle hooks');
+  await readCard.evaluate((card) => card.scrollIntoView());
+  const expectedBox = await readCard.boundingBox();
+
+  await publishPost(author, text);
+  await expect(page.getByRole('button', { name: 'New posts' })).toBeVisible();
+  expect(await readCard.boundingBox()).toEqual(expectedBox);
+
+  await page.getByRole('button', { name: 'New posts' }).click();
+  await expect(getPostCard(page, text)).toBeInViewport();
+});

@@ -19,7 +19,7 @@ test('an admin creates an event, a member RSVPs and the admin sees them', async 
   await page.getByLabel('Place', { exact: true }).fill('Ventura Harbor boathouse');
   await page.getByRole('button', { name: /^Starts/ }).click();
   await phone.pickDate(format(addDays(new Date(), 1), "yyyy-MM-dd'T'10:00"));
-  await page.getByLabel('Places', { exact: true }).fill('12');
+  await page.getByLabel('Capacity').fill('12');
   await page.getByRole('button', { name: 'Publish event' }).click();
   await expect(page.getByText('0 people')).toBeVisible();
 

@@ -17,7 +17,12 @@ export interface CommunityResource {
 }
 
 export function createAuthor(overrides: Partial<Api.AuthorResponse> = {}): Api.AuthorResponse {
-  return { id: crypto.randomUUID(), displayName: 'Tomas', community: 'Santa Barbara', ...overrides };
+  return {
+    id: crypto.randomUUID(),
+    displayName: 'Tomas',
+    community: 'Santa Barbara',
+    ...overrides,
+  };
 }
 
 export function createPost(overrides: Partial<Api.PostResponse> = {}): Api.PostResponse {
@@ -94,7 +99,9 @@ export function createCommunityResource(users: UsersResource): CommunityResource
   }
 
   function blockUser(id: string): void {
-    const content = [...posts.values(), ...comments.values()].find(({ author }) => author.id === id);
+    const content = [...posts.values(), ...comments.values()].find(
+      ({ author }) => author.id === id,
+    );
     if (!content) throw new HttpError(404, 'not_found');
     blockedUsers.set(id, content.author);
   }
@@ -106,7 +113,8 @@ export function createCommunityResource(users: UsersResource): CommunityResource
     defineRoute<Api.CreatePostData, Api.PostResponse>(
       'POST',
       '/posts',
-      ({ body }) => posts.get(body.id) ?? putPost(createPost({ ...body, author: getCurrentAuthor() })),
+      ({ body }) =>
+        posts.get(body.id) ?? putPost(createPost({ ...body, author: getCurrentAuthor() })),
     ),
     defineRoute<Api.GetPostData, Api.PostResponse>('GET', '/posts/{post_id}', ({ path }) =>
       getPost(path.post_id),
@@ -114,8 +122,10 @@ export function createCommunityResource(users: UsersResource): CommunityResource
     defineRoute<Api.DeletePostData, void>('DELETE', '/posts/{post_id}', ({ path }) => {
       posts.delete(path.post_id);
     }),
-    defineRoute<Api.LikePostData, Api.PostLikeResponse>('PUT', '/posts/{post_id}/like', ({ path }) =>
-      setLike(path.post_id, true),
+    defineRoute<Api.LikePostData, Api.PostLikeResponse>(
+      'PUT',
+      '/posts/{post_id}/like',
+      ({ path }) => setLike(path.post_id, true),
     ),
     defineRoute<Api.UnlikePostData, Api.PostLikeResponse>(
       'DELETE',

@@ -106,7 +106,10 @@ export function PagedList<Item extends { id: string }>({
       onEndReached={loadNextPage}
       refreshControl={<PullToRefresh onRefresh={refreshItems} />}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom: paddingBottom ?? insets.bottom + spacing.sm }}
+      contentContainerStyle={{
+        flexGrow: 1,
+        paddingBottom: paddingBottom ?? insets.bottom + spacing.sm,
+      }}
     />
   );
 }

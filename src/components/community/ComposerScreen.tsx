@@ -45,6 +45,7 @@ export function ComposerScreen(): ReactElement {
       footer={
         <>
           <ErrorNotice error={error} messagesByCode={MESSAGES_BY_CODE} />
+          <CharacterCounter length={bodyLength} />
           <Button label="Post" isBusy={isSending} onPress={() => submitPost(openFeed)} />
         </>
       }
@@ -67,7 +68,7 @@ export function ComposerScreen(): ReactElement {
             isLabelHidden
             placeholder="What’s happening on the water?"
             multiline
-            numberOfLines={7}
+            numberOfLines={6}
             autoFocus
             readOnly={isSending}
             value={field.value}
@@ -76,10 +77,9 @@ export function ComposerScreen(): ReactElement {
           />
         )}
       />
-      <CharacterCounter length={bodyLength} />
       <PhotoField
         maxCount={1}
-        hint="The place and time hidden in a photo are removed."
+        hint="We remove the location and time stored in a photo."
         photos={photos}
         onChange={(nextPhotos) => form.setValue('photos', nextPhotos)}
       />

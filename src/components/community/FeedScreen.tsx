@@ -52,9 +52,6 @@ export function FeedScreen(): ReactElement {
   return (
     <View style={styles.screen}>
       <TabHeader title="Community" subtitle="News from your coast" illustration="dolphin" />
-      {posts.length > 0 && (
-        <OfflineNotice message="These are the posts you last loaded." style={styles.notice} />
-      )}
       <View style={styles.screen}>
         <PagedList
           key={newestPostTime}
@@ -63,8 +60,13 @@ export function FeedScreen(): ReactElement {
           items={posts}
           renderItem={renderPost}
           getItemType={(post) => (post.photoKey === null ? 'text' : 'photo')}
+          header={
+            posts.length > 0 && (
+              <OfflineNotice message="These are the posts you last loaded." style={styles.notice} />
+            )
+          }
           onRefresh={dropOlderPages}
-          paddingBottom={sizes.floatingButtonClearance}
+          paddingBottom={posts.length > 0 ? sizes.floatingButtonClearance : 0}
           emptyState={
             <EmptyState
               illustration="whale"

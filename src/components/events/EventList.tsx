@@ -19,23 +19,23 @@ interface EventListProps {
 
 export function EventList({ query, events, emptyState }: EventListProps): ReactElement {
   return (
-    <>
-      {events.length > 0 && (
-        <OfflineNotice message="Places may have changed since." style={styles.notice} />
+    <PagedList
+      query={query}
+      items={events}
+      emptyState={emptyState}
+      header={
+        events.length > 0 && (
+          <OfflineNotice message="These are the events you last loaded." style={styles.notice} />
+        )
+      }
+      renderItem={(event) => (
+        <EventCard
+          event={event}
+          onPress={() => router.navigate(`/events/${event.id}`)}
+          accessory={<RsvpButton event={event} isCompact />}
+        />
       )}
-      <PagedList
-        query={query}
-        items={events}
-        emptyState={emptyState}
-        renderItem={(event) => (
-          <EventCard
-            event={event}
-            onPress={() => router.navigate(`/events/${event.id}`)}
-            accessory={<RsvpButton event={event} isCompact />}
-          />
-        )}
-      />
-    </>
+    />
   );
 }
 

@@ -45,7 +45,7 @@ export function EventScreen({ eventId }: { eventId: string }): ReactElement {
       <QueryContent query={query}>
         {(event) => (
           <>
-            <OfflineNotice message="Details may have changed since." />
+            <OfflineNotice message="This is the event as you last loaded it." />
             <EventOverview event={event} />
             <EventDetails event={event} />
           </>

@@ -37,7 +37,7 @@ const MAX_YEARS_AHEAD = 5;
 
 const MESSAGES_BY_CODE = {
   start_in_past: 'That start time has passed. Choose a later one.',
-  capacity_below_rsvps: 'More people than that are already coming. Raise the number of places.',
+  capacity_below_rsvps: 'More people than that are already coming. Raise the capacity.',
   event_cancelled: 'This event was cancelled, so it can’t be changed.',
 };
 
@@ -161,7 +161,7 @@ export function EventForm({ event }: { event: EventResponse | null }): ReactElem
       </View>
       <View onLayout={trackFields('capacity')}>
         <NumberField
-          label="Places"
+          label="Capacity"
           isInteger
           unit="people"
           hint="Leave it empty for no limit."
