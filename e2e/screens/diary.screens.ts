@@ -9,10 +9,7 @@ test('a full diary', async ({ page, signIn, captureScreen }) => {
 
   await page.getByRole('button', { name: 'Species', exact: true }).click();
   await captureScreen('diary-species-filter');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Kelp bass/ })
-    .click();
+  await page.getByRole('button', { name: /^Kelp bass, \d+ entries/ }).click();
   await page.getByRole('button', { name: 'Dates' }).click();
   await captureScreen('diary-date-filter');
   await page.getByRole('button', { name: 'Last 30 days' }).click();

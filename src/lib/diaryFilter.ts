@@ -1,7 +1,7 @@
 import { format, isSameYear, startOfYear, subDays } from 'date-fns';
 
 import { getDateOfDay, getDayNumber, type DiaryIndex, type IndexedEntry } from './diaryIndex';
-import { createEntryMatcher } from './diarySearch';
+import { searchEntries } from './diarySearch';
 import type { Entry } from './entry';
 import type { SpeciesById } from './species';
 
@@ -38,9 +38,7 @@ export function filterEntries(
     const { firstDay, lastDay } = dayRange;
     entries = entries.filter(({ dayNumber }) => dayNumber >= firstDay && dayNumber <= lastDay);
   }
-  return query.trim() === ''
-    ? entries
-    : entries.filter(createEntryMatcher(index, query, speciesById));
+  return searchEntries(entries, query, index, speciesById);
 }
 
 export function listDayRangePresets(today: Date): { label: string; dayRange: DayRange }[] {
@@ -62,8 +60,17 @@ export function moveRangeEnd(dayRange: DayRange, end: keyof DayRange, day: numbe
     : { firstDay: Math.min(dayRange.firstDay, day), lastDay: day };
 }
 
-/** "4 Jan – 10 Jan", with the year on a day of another year. */
-export function formatDayRange({ firstDay, lastDay }: DayRange, today: Date): string {
+export function isSameRange(first: DayRange | null, second: DayRange | null): boolean {
+  return first?.firstDay === second?.firstDay && first?.lastDay === second?.lastDay;
+}
+
+/** A preset's label, or "4 Jan – 8 Jan" with the year on a day of another year. */
+export function formatDayRange(dayRange: DayRange, today: Date): string {
+  const preset = listDayRangePresets(today).find((item) => isSameRange(item.dayRange, dayRange));
+  if (preset) {
+    return preset.label;
+  }
+  const { firstDay, lastDay } = dayRange;
   const days = firstDay === lastDay ? [firstDay] : [firstDay, lastDay];
   return days
     .map(getDateOfDay)

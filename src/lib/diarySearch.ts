@@ -2,37 +2,51 @@ import type { DiaryIndex, IndexedEntry, SpeciesTotal } from './diaryIndex';
 import type { Entry } from './entry';
 import { normalizeSearchText, type SpeciesById } from './species';
 
-/** Survives normalisation, so that no word matches across two fields. */
-const FIELD_SEPARATOR = '|';
+/** Survives normalisation, so that no word matches across two names. */
+const NAME_SEPARATOR = '|';
 
-const entryTextCache = new WeakMap<Entry, string>();
+const noteTextCache = new WeakMap<Entry, string>();
 
 function splitQuery(query: string): string[] {
   return [...new Set(query.split(/\s+/).map(normalizeSearchText))].filter((word) => word !== '');
 }
 
-function getEntryText(entry: Entry): string {
-  let text = entryTextCache.get(entry);
+function getNoteText(entry: Entry): string {
+  let text = noteTextCache.get(entry);
   if (text === undefined) {
-    const { kind, fate, gear, behaviour, note } = entry;
-    text = normalizeSearchText([kind, fate, gear, behaviour, note].join(FIELD_SEPARATOR));
-    entryTextCache.set(entry, text);
+    text = normalizeSearchText(entry.note ?? '');
+    noteTextCache.set(entry, text);
   }
   return text;
 }
 
-/** The words that are in none of the species' names. */
-function listUnmatchedWords(
-  words: readonly string[],
-  { entries: [{ entry }] }: SpeciesTotal,
-  speciesById: SpeciesById,
-): string[] {
+function createWordMatcher(word: string): (entry: Entry) => boolean {
+  // Kinds, gear and behaviours repeat across entries, so each distinct label is normalised once.
+  const resultsByLabel = new Map<string, boolean>();
+
+  function isInLabel(label: string): boolean {
+    let result = resultsByLabel.get(label);
+    if (result === undefined) {
+      result = normalizeSearchText(label).includes(word);
+      resultsByLabel.set(label, result);
+    }
+    return result;
+  }
+
+  return (entry) =>
+    isInLabel(entry.kind) ||
+    (entry.fate !== null && isInLabel(entry.fate)) ||
+    (entry.gear !== null && isInLabel(entry.gear)) ||
+    (entry.behaviour !== null && isInLabel(entry.behaviour)) ||
+    (entry.note !== null && getNoteText(entry).includes(word));
+}
+
+function getSpeciesText({ entries: [{ entry }] }: SpeciesTotal, speciesById: SpeciesById): string {
   const species = entry.speciesId === null ? undefined : speciesById.get(entry.speciesId);
   const names = species
     ? [species.commonName, species.scientificName, ...species.otherNames]
     : [entry.speciesText];
-  const text = normalizeSearchText(names.join(FIELD_SEPARATOR));
-  return words.filter((word) => !text.includes(word));
+  return normalizeSearchText(names.join(NAME_SEPARATOR));
 }
 
 export function searchSpeciesTotals(
@@ -41,22 +55,28 @@ export function searchSpeciesTotals(
   speciesById: SpeciesById,
 ): SpeciesTotal[] {
   const words = splitQuery(query);
-  return totals.filter((total) => listUnmatchedWords(words, total, speciesById).length === 0);
+  return totals.filter((total) =>
+    words.every((word) => getSpeciesText(total, speciesById).includes(word)),
+  );
 }
 
-/** An entry matches when each word of `query` is in a name of its species or in its own text. */
-export function createEntryMatcher(
-  index: DiaryIndex,
+/** Keeps the `entries` that have each word of `query` in a name of their species or in a field. */
+export function searchEntries(
+  entries: readonly IndexedEntry[],
   query: string,
+  index: DiaryIndex,
   speciesById: SpeciesById,
-): (indexedEntry: IndexedEntry) => boolean {
-  const words = splitQuery(query);
-  const wordsBySpeciesKey = new Map<string, string[]>();
-  for (const total of index.totalsBySpeciesKey.values()) {
-    wordsBySpeciesKey.set(total.speciesKey, listUnmatchedWords(words, total, speciesById));
-  }
-  return ({ entry, speciesKey }) =>
-    (wordsBySpeciesKey.get(speciesKey) ?? words).every((word) =>
-      getEntryText(entry).includes(word),
+): readonly IndexedEntry[] {
+  const totals = [...index.totalsBySpeciesKey.values()];
+  let matches = entries;
+  for (const word of splitQuery(query)) {
+    const speciesKeys = new Set(
+      searchSpeciesTotals(totals, word, speciesById).map((total) => total.speciesKey),
     );
+    const hasWord = createWordMatcher(word);
+    matches = matches.filter(
+      ({ entry, speciesKey }) => speciesKeys.has(speciesKey) || hasWord(entry),
+    );
+  }
+  return matches;
 }

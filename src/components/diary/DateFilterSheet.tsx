@@ -9,7 +9,7 @@ import { Chip } from '@/components/common/Chip';
 import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
 import { useAdapters } from '@/hooks/useServices';
-import { listDayRangePresets, moveRangeEnd, type DayRange } from '@/lib/diaryFilter';
+import { isSameRange, listDayRangePresets, moveRangeEnd, type DayRange } from '@/lib/diaryFilter';
 import { getDateOfDay, getDayNumber } from '@/lib/diaryIndex';
 import { formatLongDate } from '@/lib/formatting';
 import { spacing } from '@/theme';
@@ -49,9 +49,7 @@ export function DateFilterSheet({
             <Chip
               key={label}
               label={label}
-              isSelected={
-                range?.firstDay === dayRange?.firstDay && range?.lastDay === dayRange?.lastDay
-              }
+              isSelected={isSameRange(range, dayRange)}
               onPress={() => selectRange(range)}
             />
           ))}

@@ -9,7 +9,7 @@ import type { DiaryIndex } from '@/lib/diaryIndex';
 import { getSpeciesLabel, type SpeciesById } from '@/lib/species';
 
 import { DateFilterSheet } from './DateFilterSheet';
-import { SpeciesFilterSheet } from './SpeciesFilterSheet';
+import { SpeciesFilterPicker } from './SpeciesFilterPicker';
 
 const KIND_LABELS = { sighting: 'Sightings', catch: 'Catches' };
 const KIND_OPTIONS = [
@@ -74,7 +74,7 @@ export function FilterChips({
         />
       )}
       {openSheet === 'speciesKey' && (
-        <SpeciesFilterSheet
+        <SpeciesFilterPicker
           index={index}
           speciesById={speciesById}
           speciesKey={speciesKey}

@@ -5,6 +5,7 @@ import { format } from 'date-fns';
 import type { ReactElement } from 'react';
 import { Circle, G, Line, Path } from 'react-native-svg';
 
+import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { getDateOfDay } from '@/lib/diaryIndex';
 import { formatCount, formatNumber } from '@/lib/formatting';
@@ -18,8 +19,13 @@ import { Chart, ChartLabel } from './Chart';
 const PLOTTED_TRIP_COUNT = 12;
 const CHART_HEIGHT = 116;
 const BASELINE_Y = 92;
+const DATE_LABEL_Y = 113;
 const TOP_Y = 20;
 const SIDE_MARGIN = 10;
+
+function formatTripDate(trip: Trip | undefined): string {
+  return trip ? format(getDateOfDay(trip.dayNumber), 'd MMM') : '';
+}
 
 function drawLine(trips: Trip[], width: number): ReactElement {
   const xScale = scalePoint(
@@ -29,13 +35,6 @@ function drawLine(trips: Trip[], width: number): ReactElement {
   const yScale = scaleLinear([0, max(trips, (trip) => trip.catchCount) || 1], [BASELINE_Y, TOP_Y]);
   const getX = (trip: Trip): number => xScale(trip.dayNumber) ?? 0;
   const getY = (trip: Trip): number => yScale(trip.catchCount);
-  const dateLabels =
-    trips.length === 1
-      ? ([{ trip: trips[0], x: width / 2, textAnchor: 'middle' }] as const)
-      : ([
-          { trip: trips[0], x: 0, textAnchor: 'start' },
-          { trip: trips.at(-1), x: width, textAnchor: 'end' },
-        ] as const);
   return (
     <>
       <Line x1={0} x2={width} y1={BASELINE_Y} y2={BASELINE_Y} stroke={colors.divider} />
@@ -66,17 +65,28 @@ function drawLine(trips: Trip[], width: number): ReactElement {
           )}
         </G>
       ))}
-      {dateLabels.map(({ trip, x, textAnchor }) => (
-        <ChartLabel key={textAnchor} x={x} y={CHART_HEIGHT - 3} textAnchor={textAnchor}>
-          {trip && format(getDateOfDay(trip.dayNumber), 'd MMM')}
-        </ChartLabel>
-      ))}
+      <ChartLabel x={0} y={DATE_LABEL_Y} textAnchor="start">
+        {formatTripDate(trips[0])}
+      </ChartLabel>
+      <ChartLabel x={width} y={DATE_LABEL_Y} textAnchor="end">
+        {formatTripDate(trips.at(-1))}
+      </ChartLabel>
     </>
   );
 }
 
 export function CatchPerTripCard({ catchPerTrip }: { catchPerTrip: CatchPerTrip }): ReactElement {
   const { trips, meanCount } = catchPerTrip;
+  if (trips.length === 1) {
+    return (
+      <Card
+        title="Catch per trip"
+        accessory={<AppText variant="heading">{formatNumber(meanCount)}</AppText>}
+      >
+        <Caption>From your one trip so far. The line starts with your next day’s catch.</Caption>
+      </Card>
+    );
+  }
   const plottedTrips = trips.slice(-PLOTTED_TRIP_COUNT);
   return (
     <Card

@@ -1,5 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Circle, Rect } from 'react-native-svg';
 
 import { AppText } from '@/components/common/AppText';
@@ -51,7 +52,7 @@ function describeMeasurements({ lengths, minimum }: LengthCardProps): string {
   }
   const measuredText = `${formatNumber(lengths.measuredCount)} measured`;
   return minimum
-    ? `${formatNumber(lengths.underSizeCount)} of ${measuredText} under size.`
+    ? `${formatNumber(lengths.underSizeCount)} of ${measuredText} ${lengths.underSizeCount === 1 ? 'was' : 'were'} under size.`
     : `From ${measuredText}.`;
 }
 
@@ -72,7 +73,7 @@ export function LengthCard({ lengths, minimum }: LengthCardProps): ReactElement 
     <Card
       title="Average length"
       accessory={meanText !== null && <AppText variant="heading">{meanText}</AppText>}
-      style={{ gap: spacing.xs }}
+      style={styles.card}
     >
       {lengths && minimum && (
         <Chart summary={`Average ${meanText}. ${minimumText}.`} height={GAUGE_HEIGHT}>
@@ -92,3 +93,7 @@ export function LengthCard({ lengths, minimum }: LengthCardProps): ReactElement 
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
+});

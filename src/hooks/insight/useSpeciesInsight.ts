@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import type { DiaryIndex, SpeciesTotal } from '@/lib/diaryIndex';
+import { isFixAccurate, isFixRecent } from '@/lib/fixQuality';
 import {
   calculateCatchPerTrip,
   findMinimumLength,
@@ -12,6 +13,7 @@ import {
 import { getRecordKind, type RecordKind } from '@/lib/insightText';
 import { calculateTrend, sumByMonth, type MonthlyCount, type Trend } from '@/lib/trend';
 
+import { useCurrentTime } from '../useCurrentTime';
 import { usePosition } from '../usePosition';
 import { useZonesAt } from '../zones/useZonesAt';
 
@@ -30,7 +32,9 @@ export function useSpeciesInsight(
   today: Date,
 ): SpeciesInsight {
   const latestCatch = useMemo(() => entries.find(({ entry }) => entry.kind === 'catch'), [entries]);
-  const currentZones = useZonesAt(usePosition().fix);
+  const { fix } = usePosition();
+  const now = useCurrentTime();
+  const currentZones = useZonesAt(fix && isFixRecent(fix, now) && isFixAccurate(fix) ? fix : null);
   const latestCatchZones = useZonesAt(latestCatch?.entry);
   const { speciesId } = entries[0].entry;
   const minimum = findMinimumLength({ speciesId, currentZones, latestCatchZones, today });
