@@ -1,3 +1,4 @@
+import { QuestionIcon } from 'phosphor-react-native/src/icons/Question';
 import { useState, type ReactElement } from 'react';
 
 import { IconBadge } from '@/components/common/IconBadge';
@@ -5,7 +6,6 @@ import { ListRow } from '@/components/common/ListRow';
 import { OptionSheet } from '@/components/common/OptionSheet';
 import { ZONE_APPEARANCES } from '@/components/zones/zoneAppearance';
 import { ZONE_TYPE_DESCRIPTIONS, ZONE_TYPE_LABELS, ZONE_TYPES, type ZoneType } from '@/lib/zone';
-import { QuestionIcon } from 'phosphor-react-native/src/icons/Question';
 
 const TYPE_OPTIONS = ZONE_TYPES.map((type) => ({
   value: type,

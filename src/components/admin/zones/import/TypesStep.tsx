@@ -24,7 +24,7 @@ export function TypesStep({ flow, draft }: { flow: ZoneImport; draft: ImportDraf
   const designations = findProperty(inspection, typeProperty)?.values ?? [];
   const unmappedCount = countUnmappedFeatures(inspection, choices);
   const isTypeMissing = unmappedCount > 0 && defaultType === null;
-  const defaultLabel = typeMapping.size > 0 ? 'All other shapes' : 'All shapes';
+  const defaultLabel = typeMapping.size > 0 ? 'Shapes without a match' : 'All shapes';
   return (
     <ImportStep
       flow={flow}
@@ -47,30 +47,6 @@ export function TypesStep({ flow, draft }: { flow: ZoneImport; draft: ImportDraf
           value={typeProperty}
           onChange={(name) => flow.updateChoices(suggestTypeChoices(inspection, name))}
         />
-      </ListGroup>
-      {isTypeMissing && (
-        <Notice
-          tone="warning"
-          icon={WarningIcon}
-          title={`Choose a type for ${formatCount(unmappedCount, 'shape')} to go on.`}
-        />
-      )}
-      <ListGroup>
-        {designations.map(({ value, featureCount }) => {
-          const type = typeMapping.get(value) ?? defaultType;
-          return (
-            <ZoneTypeRow
-              key={value}
-              label={value}
-              title={value}
-              subtitle={describeMapping(type, featureCount)}
-              value={type}
-              onChange={(chosenType) =>
-                flow.updateChoices({ typeMapping: new Map(typeMapping).set(value, chosenType) })
-              }
-            />
-          );
-        })}
         {unmappedCount > 0 && (
           <ZoneTypeRow
             label={defaultLabel}
@@ -81,6 +57,32 @@ export function TypesStep({ flow, draft }: { flow: ZoneImport; draft: ImportDraf
           />
         )}
       </ListGroup>
+      {isTypeMissing && (
+        <Notice
+          tone="warning"
+          icon={WarningIcon}
+          title={`Choose a type for ${formatCount(unmappedCount, 'shape')} to go on.`}
+        />
+      )}
+      {designations.length > 0 && (
+        <ListGroup>
+          {designations.map(({ value, featureCount }) => {
+            const type = typeMapping.get(value) ?? defaultType;
+            return (
+              <ZoneTypeRow
+                key={value}
+                label={value}
+                title={value}
+                subtitle={describeMapping(type, featureCount)}
+                value={type}
+                onChange={(chosenType) =>
+                  flow.updateChoices({ typeMapping: new Map(typeMapping).set(value, chosenType) })
+                }
+              />
+            );
+          })}
+        </ListGroup>
+      )}
     </ImportStep>
   );
 }

@@ -1,0 +1,51 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { createInMemoryServer } from '../../dev/inMemoryServer';
+import { advanceTime, renderApp } from '../support/renderApp';
+
+async function renderScience(server = createInMemoryServer({ role: 'admin' })) {
+  const phone = await renderApp('/admin/science', { server });
+  await screen.findByText('Darwin Core Archive');
+  return phone;
+}
+
+async function exportArchive() {
+  fireEvent.press(screen.getByRole('button', { name: 'Export archive' }));
+  await advanceTime(0);
+}
+
+test('the summary counts the records and the free-text entries that are left out', async () => {
+  await renderScience();
+
+  expect(screen.getByLabelText('1204 records')).toBeOnTheScreen();
+  expect(screen.getByText(/^4 entries left out/)).toBeOnTheScreen();
+});
+
+test('the export shares the server’s archive', async () => {
+  const { server, standIns } = await renderScience();
+
+  await exportArchive();
+
+  expect(standIns.files.sharedFiles).toMatchObject([
+    { mimeType: 'application/zip', content: server.science.archive },
+  ]);
+});
+
+test('an export without signal says why it failed', async () => {
+  const { server } = await renderScience();
+  server.setFault({ kind: 'unreachable' });
+
+  await exportArchive();
+
+  expect(await screen.findByText(/Can’t reach Shoalbook/)).toBeOnTheScreen();
+});
+
+test('an empty archive cannot be exported', async () => {
+  const server = createInMemoryServer({ role: 'admin' });
+  server.science.summary.occurrenceCount = 0;
+
+  await renderScience(server);
+
+  expect(screen.getByText('Nothing to export yet')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Export archive' })).toBeDisabled();
+});

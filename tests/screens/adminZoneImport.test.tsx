@@ -1,0 +1,165 @@
+import type { AxiosProgressEvent, InternalAxiosRequestConfig } from 'axios';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { MAX_FILE_BYTES } from '@/lib/adminZoneImport';
+
+import { createInMemoryServer, type InMemoryServer } from '../../dev/inMemoryServer';
+import { createImportedZone, createInspection } from '../../dev/inMemoryServer/adminZones';
+import { HttpError } from '../../dev/inMemoryServer/routes';
+import { advanceTime, renderApp } from '../support/renderApp';
+
+let server: InMemoryServer;
+
+beforeEach(() => {
+  server = createInMemoryServer({ role: 'admin' });
+});
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await advanceTime(0);
+}
+
+async function pickFile() {
+  const phone = await renderApp('/admin/zones/import', { server });
+  phone.standIns.documentPicker.selection = { name: 'zones.geojson', text: '{}' };
+  await pressButton('Choose file');
+  return phone;
+}
+
+async function previewFile() {
+  const phone = await pickFile();
+  await pressButton('Next');
+  await pressButton('Preview');
+  return phone;
+}
+
+function listImportBodies() {
+  return server.requests
+    .filter(({ route }) => route === 'POST /admin/zones/import')
+    .map(({ body }) => body);
+}
+
+test('a file over 50 MB is refused before any upload', async () => {
+  const { standIns } = await renderApp('/admin/zones/import', { server });
+  standIns.documentPicker.pickDocument = async () => ({
+    name: 'zones.geojson',
+    sizeBytes: MAX_FILE_BYTES + 1,
+    uploadPart: new Blob(),
+  });
+
+  await pressButton('Choose file');
+
+  expect(screen.getByText(/larger than 50 MB/)).toBeOnTheScreen();
+  expect(server.listRequests('POST /admin/zones')).toEqual([]);
+});
+
+test.each([
+  [413, 'too_large', /larger than 50 MB/],
+  [422, 'undeclared_projection', /coordinates aren’t degrees/],
+])('status %i with code %s names the cause', async (status, code, expected) => {
+  server.adminZones.fileError = new HttpError(status, code);
+
+  await pickFile();
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('progress shows the upload percentage, and then processing', async () => {
+  let request: InternalAxiosRequestConfig | undefined;
+  const { httpAdapter } = server;
+  server.httpAdapter = (config) => {
+    request = config.onUploadProgress ? config : request;
+    return httpAdapter(config);
+  };
+  server.holdReplies('POST /admin/zones/import');
+  await pickFile();
+
+  act(() => request?.onUploadProgress?.({ progress: 0.42 } as AxiosProgressEvent));
+  expect(screen.getByText('Uploading 42%')).toBeOnTheScreen();
+
+  act(() => request?.onUploadProgress?.({ progress: 1 } as AxiosProgressEvent));
+  expect(screen.getByText('Reading the file…')).toBeOnTheScreen();
+});
+
+test('the suggested name property is shown with its values', async () => {
+  await pickFile();
+
+  expect(screen.getByRole('button', { name: 'Name property: NAME' })).toBeOnTheScreen();
+  expect(screen.getByText('Gull Island')).toBeOnTheScreen();
+});
+
+test('the preview is a dry run with the admin’s mapping', async () => {
+  await pickFile();
+  await pressButton('Next');
+
+  await pressButton('SMCA: Restricted');
+  await pressButton(/General rules apply/);
+  await pressButton('Preview');
+
+  expect(listImportBodies()).toMatchObject([
+    { dryRun: 'true', typeProperty: 'TYPE', typeMapping: '{"SMR":"no_take","SMCA":"general"}' },
+  ]);
+});
+
+test('shapes without a type block the preview', async () => {
+  server.adminZones.inspection = createInspection({ suggestedTypeProperty: null });
+  await pickFile();
+
+  await pressButton('Next');
+
+  expect(screen.getByText('Choose a type for 2 shapes to go on.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Preview' })).toBeDisabled();
+});
+
+test('the preview names what will be skipped and why', async () => {
+  server.adminZones.importResponse.skipped = [
+    { featureIndex: 1, name: 'Buoy', code: 'not_a_polygon', reason: 'The geometry is a Point' },
+  ];
+
+  await previewFile();
+
+  expect(screen.getByText('Buoy (shape 2)')).toBeOnTheScreen();
+  expect(screen.getByText('Is a point or a line, not an area')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Replace', 'true'],
+  ['Keep both', 'false'],
+])('a changed boundary waits for the answer %s', async (answer, replaceChanged) => {
+  server.adminZones.importResponse.zones = [createImportedZone({ status: 'changed' })];
+  await previewFile();
+
+  await pressButton('Import 1 zone');
+  expect(listImportBodies()).toHaveLength(1);
+  await pressButton(answer);
+
+  expect(listImportBodies()[1]).toMatchObject({ replaceChanged });
+});
+
+test('a file with nothing new offers no import', async () => {
+  server.adminZones.importResponse.zones = [createImportedZone({ status: 'unchanged' })];
+
+  await previewFile();
+
+  expect(screen.getByText('Already up to date')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Import/ })).toBeNull();
+});
+
+test('imported zones reach the phone’s own cache', async () => {
+  const { services } = await previewFile();
+
+  await pressButton('Import 1 zone');
+
+  expect(screen.getByText('Import complete')).toBeOnTheScreen();
+  expect(services.zones.store.getState().zones).toHaveLength(1);
+});
+
+test('a failed import stays on the preview, ready for another try', async () => {
+  await previewFile();
+  server.setFault({ kind: 'timeout' });
+
+  await pressButton('Import 1 zone');
+
+  expect(screen.getByText(/Can’t reach Shoalbook/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Import 1 zone' })).toBeEnabled();
+});
