@@ -5,6 +5,7 @@ import { fillReport, FORMATTED_CODE_PATTERN, reachReportLimit } from '../support
 
 test('sending a report', async ({ page, phone, signIn, captureScreen }) => {
   await signIn('fresh', { url: '/reports/new', position: POSITIONS.noTake });
+  await page.getByLabel('Hide zone alert').click();
   await page.getByRole('button', { name: 'Send report' }).click();
   await expect(page.getByText('Choose what you saw')).toBeVisible();
   await captureScreen('reports-form-invalid');
@@ -41,7 +42,8 @@ test('a report in another zone', async ({ page, signIn, captureScreen }) => {
   const { zones }: ZoneChangesResponse = await (await api.get('/zones')).json();
   const zone = zones.find(({ name }) => name.startsWith('Scorpion'));
   await page.goto(`/reports/new?zoneId=${zone?.id}`);
-  await page.getByText('Tap the map to place a pin').scrollIntoViewIfNeeded();
+  await page.getByText('Where was it?').waitFor();
+  await page.getByText('Place a pin').scrollIntoViewIfNeeded();
   await captureScreen('reports-form-zone');
 });
 
@@ -94,6 +96,10 @@ test('the admin console', async ({ page, signIn, captureScreen }) => {
   await page.goto(`/admin/reports/${report?.id}`);
   await expect(page.getByRole('button', { name: 'View photo 1' })).toBeVisible();
   await captureScreen('reports-admin-detail');
+
+  await page.getByRole('button', { name: 'Open the map' }).click();
+  await captureScreen('reports-admin-map');
+  await page.getByRole('dialog').getByRole('button', { name: 'Back' }).click();
 
   await page.getByText('Report ID').scrollIntoViewIfNeeded();
   await captureScreen('reports-admin-fields');

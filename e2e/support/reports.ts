@@ -7,6 +7,14 @@ import { expect, POSITIONS, type Account } from '.';
 
 export const FORMATTED_CODE_PATTERN = /^[A-Z0-9]{4}-[A-Z0-9]{4}$/;
 
+const DAY_OF_REPORTS: Partial<ReportRequest>[] = [
+  { category: 'illegal_gear', description: 'Gillnet set across the mouth of the cove.' },
+  { category: 'pollution', description: 'Oily foam along the kelp line.' },
+  { category: 'protected_species', description: 'Abalone taken from the rocks at low tide.' },
+  { category: 'no_take_fishing', description: 'Two kayaks with rods out inside the buoys.' },
+  { category: 'other', description: 'Drone flying low over the pelican colony.' },
+];
+
 /** Resolves to the reference code. */
 export async function postReport(
   { api }: Account,
@@ -27,8 +35,8 @@ export async function postReport(
 }
 
 export async function reachReportLimit(account: Account): Promise<void> {
-  for (let count = 0; count < 5; count += 1) {
-    await postReport(account);
+  for (const report of DAY_OF_REPORTS) {
+    await postReport(account, report);
   }
 }
 

@@ -4,13 +4,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { IconBadge } from '@/components/common/IconBadge';
-import { Illustration, type IllustrationName } from '@/components/common/Illustration';
-import { colors, radii, spacing, type Tone } from '@/theme';
+import { Illustration } from '@/components/common/Illustration';
+import { colors, radii, spacing, speciesGroupColors, type Tone } from '@/theme';
 
 const MAX_DISC_SIZE = 160;
 
 interface OutcomeSummaryProps {
-  illustration: IllustrationName;
+  illustration: keyof typeof speciesGroupColors;
   icon: Icon;
   tone: Tone;
   title: string;
@@ -27,7 +27,12 @@ export function OutcomeSummary({
   const discSize = Math.min(MAX_DISC_SIZE, useWindowDimensions().height * 0.17);
   return (
     <View aria-live="polite" style={styles.summary}>
-      <View style={[styles.disc, { width: discSize, height: discSize }]}>
+      <View
+        style={[
+          styles.disc,
+          { width: discSize, height: discSize, backgroundColor: speciesGroupColors[illustration] },
+        ]}
+      >
         <Illustration name={illustration} size={discSize * 0.72} />
         <View style={styles.badge}>
           <IconBadge icon={icon} tone={tone} size={discSize * 0.34} />
@@ -50,7 +55,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginBottom: spacing.xxs,
     borderRadius: radii.round,
-    backgroundColor: colors.surface,
   },
   badge: {
     position: 'absolute',

@@ -1,5 +1,5 @@
 import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
@@ -16,9 +16,10 @@ import { PhotoField } from '@/components/form/PhotoField';
 import { useFieldScroll } from '@/hooks/form/useFieldScroll';
 import { useReportForm } from '@/hooks/reports/useReportForm';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useZoneQuery } from '@/hooks/zones/useZoneQuery';
+import type { Coordinates } from '@/lib/coordinates';
 import { MAX_REPORT_DESCRIPTION_LENGTH } from '@/lib/reportForm';
 import { coversPoint } from '@/lib/zoneGeometry';
-import type { ZoneShape } from '@/services/zones/zoneStorage';
 import { spacing } from '@/theme';
 
 import { CategoryField } from './CategoryField';
@@ -27,20 +28,27 @@ import { ZonePinField } from './ZonePinField';
 
 interface ReportFormProps {
   /** The zone that the report is about. The phone's position is then used only inside it. */
-  shape: ZoneShape | null;
+  zoneId?: string;
   onQueued: (reportId: string) => void;
 }
 
-export function ReportForm({ shape, onQueued }: ReportFormProps): ReactElement {
+export function ReportForm({ zoneId, onQueued }: ReportFormProps): ReactElement {
+  const shape = useZoneQuery(
+    useCallback(async (lookup) => (zoneId ? lookup.loadShape(zoneId) : undefined), [zoneId]),
+  );
+  const acceptsFix = useCallback(
+    (fix: Coordinates) => !zoneId || (shape !== undefined && coversPoint(shape.polygons, fix)),
+    [shape, zoneId],
+  );
   const { scrollRef, trackFields, scrollToFirstError } = useFieldScroll();
   const form = useReportForm({
-    acceptsFix: (fix) => shape === null || coversPoint(shape.polygons, fix),
+    acceptsFix,
     onInvalid: scrollToFirstError,
     onQueued,
   });
   const guard = useDiscardGuard(form.hasInput);
   const { values, errors, changeField } = form;
-  const hasZoneMap = shape !== null && (values.location === null || values.location.isPinned);
+  const hasZoneMap = shape !== undefined && (values.location === null || values.location.isPinned);
 
   return (
     <Screen
@@ -81,7 +89,7 @@ export function ReportForm({ shape, onQueued }: ReportFormProps): ReactElement {
         <ListGroup variant="outlined">
           <LocationRow
             value={values.location}
-            placeholder={shape ? 'Tap the map to place a pin' : undefined}
+            placeholder={zoneId ? 'Place a pin' : undefined}
             error={errors.location?.message}
             onChange={(location) => changeField('location', location)}
           />

@@ -30,8 +30,7 @@ function SentOutcome({ refCode }: { refCode: string }): ReactElement {
       />
       <RefCodeCard refCode={refCode} />
       <AppText variant="caption" color={colors.textSecondary} align="center">
-        This code is the only way to follow your report. It stays under Profile, Check a report,
-        until you remove it or sign out.
+        Only this code can follow your report. Find it again in Profile, until you sign out.
       </AppText>
     </>
   );
@@ -50,7 +49,7 @@ function UnsentOutcome({ report }: { report: UnsentReport }): ReactElement {
       />
       <SessionExpiredNotice />
       {canRetry && <RetryReportButton reportId={report.id} />}
-      <Button label="See my reports" variant="text" onPress={() => router.replace('/reports')} />
+      <Button label="See my reports" variant="text" onPress={() => router.dismissTo('/reports')} />
     </>
   );
 }

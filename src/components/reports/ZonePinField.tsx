@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Field } from '@/components/common/Field';
 import { useAdapters } from '@/hooks/useServices';
-import { convertToMapZone } from '@/hooks/zones/useMapZones';
+import { useMapZones } from '@/hooks/zones/useMapZones';
 import type { FormLocation } from '@/lib/formLocation';
 import { getPolygonBounds, padBounds } from '@/lib/zoneGeometry';
 import type { ZoneShape } from '@/services/zones/zoneStorage';
@@ -20,13 +20,17 @@ interface ZonePinFieldProps {
 /** A map of one zone, on which a tap places the pin. */
 export function ZonePinField({ shape, pin, onChange }: ZonePinFieldProps): ReactElement {
   const { MapView } = useAdapters();
+  const initialBounds = padBounds(getPolygonBounds(shape.polygons), MARGIN_SHARE);
+  const [bounds, setBounds] = useState(initialBounds);
+  const zones = useMapZones(bounds);
   return (
-    <Field label={`Where in ${shape.zone.name}?`}>
+    <Field label={'Where was it? Tap the map.'}>
       <View style={styles.map}>
         <MapView
           accessibilityLabel={`Map of ${shape.zone.name}`}
-          initialBounds={padBounds(getPolygonBounds(shape.polygons), MARGIN_SHARE)}
-          zones={[convertToMapZone(shape)]}
+          initialBounds={initialBounds}
+          zones={zones}
+          onBoundsChange={setBounds}
           pin={pin}
           onPinChange={({ lat, lng }) => onChange({ lat, lng, accuracyM: null, isPinned: true })}
         />

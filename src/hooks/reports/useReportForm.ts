@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch, type FieldErrors, type PathValue } from 'react-hook-form';
 
 import type { Coordinates } from '@/lib/coordinates';
+import type { FormLocation } from '@/lib/formLocation';
 import type { Photo } from '@/lib/photo';
 import {
   createReportFormValues,
@@ -33,7 +34,7 @@ export interface ReportFormState {
 }
 
 interface ReportFormOptions {
-  /** Whether the phone's position may become the report's. */
+  /** Whether the phone's position may become the report's. Must be memoised. */
   acceptsFix: (fix: Coordinates) => boolean;
   onInvalid: (errors: FieldErrors<ReportFormValues>) => void;
   onQueued: (reportId: string) => void;
@@ -65,9 +66,16 @@ export function useReportForm({
   const { errors, isSubmitted, isSubmitting } = formState;
   const values = useWatch({ control }) as ReportFormValues;
 
-  useLocationFill(values.location, (fix) =>
-    setValue('location', fix && acceptsFix(fix) ? fix : null, { shouldValidate: isSubmitted }),
-  );
+  // Held apart from the form, because `acceptsFix` changes when the zone's shape has loaded.
+  const [fixLocation, setFixLocation] = useState<FormLocation | null>(null);
+  useLocationFill(fixLocation, setFixLocation);
+  const isFollowingFix = !restoredValues?.location && !values.location?.isPinned;
+  useEffect(() => {
+    if (isFollowingFix) {
+      const location = fixLocation && acceptsFix(fixLocation) ? fixLocation : null;
+      setValue('location', location, { shouldValidate: isSubmitted });
+    }
+  }, [acceptsFix, fixLocation, isFollowingFix, isSubmitted, setValue]);
 
   const changeField: ReportFormState['changeField'] = (name, value) => {
     setValue(name, value);

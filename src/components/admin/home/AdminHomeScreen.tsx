@@ -32,9 +32,9 @@ function AdminHomeHeader(): ReactElement {
           variant="translucent"
           onPress={navigateBack}
         />
-        <Illustration name="cephalopod" size={88} />
+        <Illustration name="cephalopod" size={80} />
       </View>
-      <AppText role="heading" variant="title" style={styles.title}>
+      <AppText role="heading" variant="title">
         Admin console
       </AppText>
       {organisations.map(({ id, name }) => (
@@ -125,7 +125,6 @@ export function AdminHomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   screen: { backgroundColor: colors.background },
   headerTop: { flexDirection: 'row', justifyContent: 'space-between' },
-  title: { marginTop: -spacing.md },
   organisation: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: spacing.xxs },
   organisationName: { flex: 1 },
   section: { gap: spacing.xs, paddingHorizontal: sizes.screenMargin, paddingTop: spacing.md },

@@ -37,18 +37,16 @@ export function AdminLinkCard({
       style={[styles.link, { flexBasis: CARD_BASIS * fontScale }]}
     >
       <Card style={styles.card}>
-        <IconBadge icon={icon} tone={tone} size={44} />
+        <View style={styles.top}>
+          <IconBadge icon={icon} tone={tone} size={44} />
+          {badge !== undefined && <Tag label={badge} tone={tone} />}
+        </View>
         <View>
           <AppText variant="cardTitle">{title}</AppText>
           <AppText variant="caption" color={colors.textSecondary}>
             {subtitle}
           </AppText>
         </View>
-        {badge !== undefined && (
-          <View style={styles.badge}>
-            <Tag label={badge} tone={tone} />
-          </View>
-        )}
       </Card>
     </Touchable>
   );
@@ -57,5 +55,11 @@ export function AdminLinkCard({
 const styles = StyleSheet.create({
   link: { flexGrow: 1, flexShrink: 1 },
   card: { flexGrow: 1, gap: spacing.xs },
-  badge: { position: 'absolute', top: spacing.sm, right: spacing.xs },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.xxs,
+    marginRight: -spacing.xs,
+  },
 });

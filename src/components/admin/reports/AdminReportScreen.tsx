@@ -22,7 +22,7 @@ export function AdminReportScreen({ reportId }: { reportId: string }): ReactElem
   const query = useAdminReport(reportId);
   return (
     <Screen
-      title={query.data ? `Report ${formatRefCode(query.data.refCode)}` : 'Report'}
+      title={query.data ? formatRefCode(query.data.refCode) : 'Report'}
       refreshControl={<PullToRefresh onRefresh={() => query.refetch()} />}
       footer={query.data && <ChangeStatusButton report={query.data} />}
     >

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -34,12 +33,14 @@ export function ReportQueueCard({ report }: { report: AdminReport }): ReactEleme
           >
             {zoneName ?? formatCoordinates(report)}
           </AppText>
+          {photoKeys.length > 0 && (
+            <AppText variant="caption" color={colors.textSecondary}>
+              {formatCount(photoKeys.length, 'photo')}
+            </AppText>
+          )}
         </View>
         <View style={styles.tags}>
           <Tag label={REPORT_STATUS_LABELS[status]} {...STATUS_APPEARANCES[status]} />
-          {photoKeys.length > 0 && (
-            <Tag label={formatCount(photoKeys.length, 'photo')} tone="neutral" icon={CameraIcon} />
-          )}
           <AppText variant="tag" color={colors.textSecondary} style={styles.code}>
             {formatRefCode(refCode)}
           </AppText>
