@@ -1,4 +1,4 @@
-import { createEmail, expect, test } from '../support';
+import { expect, test } from '../support';
 import { completeProfileStep, enterCode, requestCode, tapButton } from '../support/signInSteps';
 
 test('welcome', async ({ page, phone, captureScreen }) => {
@@ -21,7 +21,7 @@ test('welcome', async ({ page, phone, captureScreen }) => {
 });
 
 test('code and steps', async ({ page, phone, readCode, captureScreen }) => {
-  const email = createEmail().replace(/-\w+-\w+-\w+-\w+@/, '@');
+  const email = `noor${Date.now() % 1_000_000}@example.org`;
   await phone.launch('/sign-in');
   await requestCode(page, email);
   const code = await readCode(email);

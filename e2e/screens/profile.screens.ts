@@ -44,7 +44,7 @@ test('unsent work', async ({ page, phone, getAccount, signIn, captureScreen }) =
   await page.getByLabel(/^Note|Add a note/).fill('Near the kelp line');
   await page.getByRole('button', { name: /^Save/ }).click();
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('switch', { name: 'Zone alerts' }).dblclick();
+  await page.getByRole('switch', { name: 'Zone alerts' }).click();
   await phone.setOffline(true);
   await page.reload();
   await expect(page.getByText('2 items')).toBeVisible();

@@ -43,7 +43,9 @@ function formatUtcOffset(offsetMinutes: number): string {
 }
 
 function formatRows(rows: Row[]): string {
-  return unparse(rows, { newline: NEWLINE, escapeFormulae: FORMULA_PATTERN }) + NEWLINE;
+  const text = unparse(rows, { newline: NEWLINE, escapeFormulae: FORMULA_PATTERN });
+  // Joining flattens papaparse's many small concatenations, so that they can be collected.
+  return [text, NEWLINE].join('');
 }
 
 /** One row for each of `entries`, in their order. */

@@ -17,7 +17,7 @@ export function AccountDeletedScreen({ onDone }: { onDone: () => void }): ReactE
         <EmptyState
           illustration="turtle"
           title="Your account is deleted"
-          message="You’re signed out everywhere and your diary is off this phone. The rest of your data is erased within 30 days. Fair winds."
+          message="You’re signed out everywhere and your diary is off this phone. The rest of your data is erased within 30 days."
         />
       </ScrollView>
       <ScreenFooter>

@@ -4,6 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { Screen } from '@/components/common/Screen';
+import { CodeScene } from '@/components/onboarding/scenes';
 import { useAction } from '@/hooks/account/useAction';
 import { useResendCountdown } from '@/hooks/account/useResendCountdown';
 import { useVerifyCode } from '@/hooks/account/useVerifyCode';
@@ -66,9 +67,9 @@ export function CodeStep({ request: { email, sentAt }, onBack }: CodeStepProps):
         </>
       }
     >
-      <SignInIntro illustration="dolphin" title="Check your email">
-        We sent a code to <AppText variant="bodyStrong">{email}</AppText>. It works for{' '}
-        {CODE_LIFETIME_MINUTES} minutes.
+      <SignInIntro picture={<CodeScene />} title="Check your email">
+        We sent a code that works for {CODE_LIFETIME_MINUTES} minutes to{' '}
+        <AppText variant="bodyStrong">{email}</AppText>
       </SignInIntro>
       <CodeInput
         code={shownCode}

@@ -8,6 +8,7 @@ import { Button } from '@/components/common/Button';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { Screen } from '@/components/common/Screen';
 import { TextField } from '@/components/common/TextField';
+import { EmailScene } from '@/components/onboarding/scenes';
 import { useAction } from '@/hooks/account/useAction';
 import { useServices } from '@/hooks/useServices';
 import { isUnreachable } from '@/lib/errors';
@@ -45,7 +46,7 @@ export function EmailStep({ initialEmail, isRenewal }: EmailStepProps): ReactEle
       }
     >
       <SignInIntro
-        illustration="seabird"
+        picture={<EmailScene />}
         title={isRenewal ? 'Confirm it’s you' : 'What’s your email?'}
       >
         {isRenewal

@@ -2,27 +2,26 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { SpeciesIllustration } from '@/components/common/SpeciesIllustration';
-import { colors, spacing } from '@/theme';
+import { colors, radii, spacing } from '@/theme';
 
 /** Below this height the keyboard leaves no room for the drawing. */
-const MIN_ILLUSTRATED_HEIGHT = 700;
+const MIN_ILLUSTRATED_HEIGHT = 780;
 
 interface SignInIntroProps {
-  illustration: 'seabird' | 'dolphin';
+  picture: ReactNode;
   title: string;
   children: ReactNode;
 }
 
-export function SignInIntro({ illustration, title, children }: SignInIntroProps): ReactElement {
+export function SignInIntro({ picture, title, children }: SignInIntroProps): ReactElement {
   const hasRoom = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
   return (
     <View style={styles.intro}>
-      {hasRoom && <SpeciesIllustration group={illustration} size={84} />}
+      {hasRoom && <View style={styles.picture}>{picture}</View>}
       <AppText role="heading" variant={hasRoom ? 'title' : 'heading'} align="center">
         {title}
       </AppText>
-      <AppText color={colors.textSecondary} align="center" style={styles.text}>
+      <AppText color={colors.textSecondary} align="center">
         {children}
       </AppText>
     </View>
@@ -30,6 +29,6 @@ export function SignInIntro({ illustration, title, children }: SignInIntroProps)
 }
 
 const styles = StyleSheet.create({
-  intro: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xs },
-  text: { alignSelf: 'stretch' },
+  intro: { gap: spacing.xs },
+  picture: { height: 124, marginBottom: spacing.xxs, overflow: 'hidden', borderRadius: radii.card },
 });

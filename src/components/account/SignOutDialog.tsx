@@ -9,6 +9,7 @@ import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { Notice } from '@/components/common/Notice';
 import { useAction } from '@/hooks/account/useAction';
+import { useIsConnected } from '@/hooks/account/useIsConnected';
 import { useUnsentWork } from '@/hooks/account/useUnsentWork';
 import { useAccount } from '@/hooks/useAccount';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -19,6 +20,7 @@ export function SignOutDialog({ onCancel }: { onCancel: () => void }): ReactElem
   const account = useAccount();
   const { itemCount } = useUnsentWork();
   const hasRefCodes = useStore(account.reports.refCodes, (refCodes) => refCodes.length > 0);
+  const isConnected = useIsConnected();
   const isOnline = useIsOnline();
   const [hasTriedSync, setHasTriedSync] = useState(false);
   const signOut = useAction(useServices().session.signOut);
@@ -68,6 +70,7 @@ export function SignOutDialog({ onCancel }: { onCancel: () => void }): ReactElem
         <Button
           label="Sync first"
           icon={ArrowsClockwiseIcon}
+          isDisabled={!isConnected}
           isBusy={sync.isRunning}
           onPress={sync.run}
         />

@@ -35,7 +35,6 @@ export function ProfilePage(): ReactElement {
     <StepLayout
       step="profile"
       picture={<ProfileScene />}
-      contentHeight={620}
       title="Welcome aboard"
       text="Other members see these beside your posts. Your email stays hidden from them."
       footer={
@@ -71,5 +70,5 @@ export function ProfilePage(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, rowGap: spacing.md },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xxl, rowGap: spacing.md },
 });

@@ -19,7 +19,6 @@ export function SciencePage(): ReactElement {
     <StepLayout
       step="science"
       picture={<ScienceScene />}
-      contentHeight={630}
       title="Share with science?"
       text="Your entries can help researchers follow marine life. Change your mind any time in Profile."
       footer={

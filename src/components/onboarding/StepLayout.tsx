@@ -1,11 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { ScreenFooter } from '@/components/common/ScreenFooter';
@@ -15,13 +9,9 @@ import { colors, spacing } from '@/theme';
 import { PageDots } from './PageDots';
 import { sheetStyle } from './sheetStyle';
 
-const MIN_PICTURE_HEIGHT = 150;
-
 interface StepLayoutProps {
   step: OnboardingStep;
   picture: ReactNode;
-  /** The height that the text and the buttons need; the picture takes the rest. */
-  contentHeight?: number;
   title: string;
   text: string;
   footer: ReactNode;
@@ -31,17 +21,19 @@ interface StepLayoutProps {
 export function StepLayout({
   step,
   picture,
-  contentHeight = 480,
   title,
   text,
   footer,
   children,
 }: StepLayoutProps): ReactElement {
-  const pictureHeight = Math.max(useWindowDimensions().height - contentHeight, MIN_PICTURE_HEIGHT);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
-        <View style={{ height: pictureHeight }}>{picture}</View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        bounces={false}
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.picture}>{picture}</View>
         <View style={[sheetStyle, styles.sheet]}>
           <PageDots
             pageCount={ONBOARDING_STEPS.length}
@@ -61,5 +53,7 @@ export function StepLayout({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.surface },
+  content: { flexGrow: 1 },
+  picture: { flexGrow: 1, minHeight: 170 },
   sheet: { gap: spacing.sm, paddingBottom: spacing.lg },
 });

@@ -62,7 +62,11 @@ export function WelcomePager({
       }
     >
       {WELCOME_PAGES.map(({ Picture, title, text }, index) => (
-        <View key={title} aria-hidden={index !== pageIndex} style={{ width: pageWidth }}>
+        <View
+          key={title}
+          aria-hidden={index !== pageIndex}
+          style={[styles.page, { width: pageWidth }]}
+        >
           <Picture />
           <View style={[sheetStyle, styles.texts]}>
             <AppText role="heading" variant="title">
@@ -79,6 +83,7 @@ export function WelcomePager({
 }
 
 const styles = StyleSheet.create({
+  page: { flexGrow: 1 },
   texts: { gap: spacing.sm },
   text: { fontSize: 16, lineHeight: 22 },
 });

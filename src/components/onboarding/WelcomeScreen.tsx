@@ -1,7 +1,12 @@
 import { router } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScrollView,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -23,14 +28,14 @@ function openSignIn(): void {
 function WelcomePages(): ReactElement {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const isMotionReduced = useReducedMotion();
   const pagerRef = useRef<ScrollView>(null);
   const [pageIndex, setPageIndex] = useState(0);
 
-  function showNextPage(): void {
+  async function showNextPage(): Promise<void> {
     if (pageIndex === WELCOME_PAGES.length - 1) {
       openSignIn();
     } else {
+      const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();
       pagerRef.current?.scrollTo({ x: (pageIndex + 1) * width, animated: !isMotionReduced });
     }
   }

@@ -74,10 +74,32 @@ export function CommunityScene(): ReactElement {
 export function ProfileScene(): ReactElement {
   return (
     <Scene>
-      <SeaBackdrop horizonPercent={66} />
-      <SceneFigure name="seal" x={26} y={62} size={150} isMirrored />
-      <SceneFigure name="dolphin" x={56} y={58} size={150} />
-      <SceneFigure name="seabird" x={84} y={59} size={96} />
+      <SeaBackdrop horizonPercent={56} />
+      <SceneFigure name="seabird" x={84} y={50} size={84} />
+      <Boat x={42} y={45} size={190} />
+      <SceneFigure name="dolphin" x={76} y={74} size={96} />
+      <SceneFigure name="fish" x={14} y={76} size={58} isMirrored />
+      <SceneFigure name="fish" x={27} y={81} size={40} isMirrored />
+    </Scene>
+  );
+}
+
+export function EmailScene(): ReactElement {
+  return (
+    <Scene>
+      <SeaBackdrop horizonPercent={70} />
+      <Boat x={38} y={48} size={190} />
+      <SceneFigure name="seabird" x={76} y={58} size={104} />
+    </Scene>
+  );
+}
+
+export function CodeScene(): ReactElement {
+  return (
+    <Scene>
+      <SeaBackdrop horizonPercent={70} />
+      <SceneFigure name="dolphin" x={62} y={50} size={170} />
+      <SceneFigure name="dolphin" x={30} y={62} size={110} />
     </Scene>
   );
 }
