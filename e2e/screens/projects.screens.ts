@@ -43,7 +43,7 @@ test('projects that never loaded', async ({ page, signIn, captureScreen }) => {
   await captureScreen('projects-error');
 });
 
-test('a refused record', async ({ page, phone, signIn, getAccount, captureScreen }) => {
+test('a refused record', async ({ page, signIn, getAccount, captureScreen }) => {
   const [admin, member] = [await getAccount('admin'), await getAccount()];
   const { id } = await arrangeProject(admin, member, [
     { key: 'adults', label: 'Adults', type: 'number', required: true },
@@ -65,7 +65,7 @@ test('a refused record', async ({ page, phone, signIn, getAccount, captureScreen
   await page.goto('/projects');
   await expect(page.getByText('Kept on your phone')).toBeVisible();
   await captureScreen('projects-list-kept');
-  await phone.page.getByText('Adults 24').click();
+  await page.getByText('Adults 24').click();
   await captureScreen('projects-record-refused');
 });
 
@@ -101,6 +101,8 @@ test('the field editor', async ({ page, signIn, captureScreen }) => {
   await getButton(page, 'Remove field').scrollIntoViewIfNeeded();
   await captureScreen('projects-admin-editor-field');
   await getButton(page, 'Preview').click();
+  await getButton(page, 'Kelp canopy: Choose').click();
+  await getButton(page, 'Sparse').click();
   await captureScreen('projects-admin-editor-preview');
 });
 

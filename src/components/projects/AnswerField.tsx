@@ -31,7 +31,8 @@ export function AnswerField({ field, input, error, onChange }: AnswerFieldProps)
         <TextField
           {...fieldProps}
           maxLength={MAX_TEXT_ANSWER_LENGTH}
-          returnKeyType="done"
+          multiline
+          isCompact
           value={input.text}
           onChangeText={setText}
         />

@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { EmptyState } from '@/components/common/EmptyState';
+import { OfflineNotice } from '@/components/common/OfflineNotice';
 import { PullToRefresh } from '@/components/common/PullToRefresh';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
@@ -20,7 +21,6 @@ import type { Project, ProjectRecord } from '@/lib/project';
 
 import { OwnRecordCard } from './OwnRecordCard';
 import { ProjectCard } from './ProjectCard';
-import { ProjectsOfflineNotice } from './ProjectsOfflineNotice';
 
 interface OwnProjectCardProps {
   project: Project;
@@ -72,7 +72,7 @@ export function ProjectListScreen(): ReactElement {
 
   return (
     <Screen title="Projects" refreshControl={<PullToRefresh onRefresh={query.refetch} />}>
-      {query.data && <ProjectsOfflineNotice />}
+      {query.data && <OfflineNotice message="Records save on your phone and sync later." />}
       {unlistedRecords.length > 0 && (
         <AppText role="heading" variant="cardTitle">
           Kept on your phone

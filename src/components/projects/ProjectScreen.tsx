@@ -8,6 +8,7 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Notice } from '@/components/common/Notice';
+import { OfflineNotice } from '@/components/common/OfflineNotice';
 import { PagedList } from '@/components/common/PagedList';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
@@ -18,7 +19,6 @@ import type { ProjectRecord } from '@/lib/project';
 import { colors, sizes, spacing } from '@/theme';
 
 import { OwnRecordCard } from './OwnRecordCard';
-import { ProjectsOfflineNotice } from './ProjectsOfflineNotice';
 import { ProjectSummary } from './ProjectSummary';
 import { UnavailableState } from './UnavailableState';
 
@@ -87,7 +87,7 @@ export function ProjectScreen({ projectId }: { projectId: string }): ReactElemen
         renderItem={renderRow}
         header={
           <View style={styles.header}>
-            <ProjectsOfflineNotice />
+            <OfflineNotice message="Records save on your phone and sync later." />
             <ProjectSummary
               project={project}
               totals={[{ count: records.length, noun: 'record' }]}

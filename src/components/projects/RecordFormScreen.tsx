@@ -79,7 +79,7 @@ export function RecordFormScreen({
           <ErrorNotice error={save.error} />
           <Button
             label="Save record"
-            isBusy={save.isPending || save.isSuccess}
+            isBusy={form.formState.isSubmitting || save.isPending || save.isSuccess}
             onPress={form.handleSubmit(saveRecord, showErrors)}
           />
         </>

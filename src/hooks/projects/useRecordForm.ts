@@ -14,7 +14,7 @@ import {
 } from '@/lib/projectForm';
 
 export interface RecordForm {
-  /** The record's ID and form version, from the stored draft if there is one. */
+  /** The record's ID, with the form version of the stored draft if there is one. */
   draft: RecordDraft;
   form: UseFormReturn<RecordInput>;
   isRestored: boolean;
@@ -25,7 +25,8 @@ export interface RecordForm {
 /** Holds the form's input, fills its position from the GPS, and stores it as `draftName`. */
 export function useRecordForm(draftName: string, initialDraft: RecordDraft): RecordForm {
   const { restoredValues, saveDraft, deleteDraft } = useDraft(draftName, recordDraftSchema);
-  const [draft] = useState(restoredValues ?? initialDraft);
+  // The stored ID is not reused: after a kill during Save, the server may already hold it.
+  const [draft] = useState({ ...(restoredValues ?? initialDraft), id: initialDraft.id });
   const isRestored = restoredValues !== undefined;
   const form = useForm({
     resolver: zodResolver(createRecordInputSchema(draft.fields)),

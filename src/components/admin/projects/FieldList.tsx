@@ -24,16 +24,16 @@ import { FIELD_TYPE_OPTIONS } from './fieldTypeOptions';
 
 interface FieldListProps {
   form: UseFormReturn<ProjectDefinition>;
-  openKey: string | null;
-  onOpenKeyChange: (key: string | null) => void;
+  openKeys: readonly string[];
+  onOpenKeysChange: (keys: string[]) => void;
   /** Tracks each card by its field key, and the add button as `fields`. */
   trackFields: FieldScroll['trackFields'];
 }
 
 export function FieldList({
   form: { control, getValues },
-  openKey,
-  onOpenKeyChange,
+  openKeys,
+  onOpenKeysChange,
   trackFields,
 }: FieldListProps): ReactElement {
   const { adapters, toasts } = useServices();
@@ -46,7 +46,7 @@ export function FieldList({
   function addField(type: ProjectFieldType): void {
     const key = adapters.system.createId();
     onChange([...definitions, createFieldDefinition(key, type)]);
-    onOpenKeyChange(key);
+    onOpenKeysChange([key]);
   }
 
   function removeField(index: number, definition: FieldDefinition): void {
@@ -63,11 +63,13 @@ export function FieldList({
         <View key={definition.key} onLayout={trackFields(definition.key)}>
           <FieldCard
             field={convertToProjectField(definition)}
-            isOpen={definition.key === openKey}
+            isOpen={openKeys.includes(definition.key)}
             isInvalid={errors?.[index] !== undefined}
             isFirst={index === 0}
             isLast={index === definitions.length - 1}
-            onToggle={() => onOpenKeyChange(definition.key === openKey ? null : definition.key)}
+            onToggle={() =>
+              onOpenKeysChange(openKeys.includes(definition.key) ? [] : [definition.key])
+            }
             onMove={(offset) => onChange(placeField(definitions, definition, index + offset))}
           >
             <FieldSettings

@@ -49,7 +49,7 @@ export function ProjectEditor({ project }: { project?: AdminProject }): ReactEle
   const guard = useDiscardGuard(form.formState.isDirty);
   const save = useSaveProject(project?.id);
   const { scrollRef, trackFields, scrollToFirstError } = useFieldScroll();
-  const [openKey, setOpenKey] = useState<string | null>(null);
+  const [openKeys, setOpenKeys] = useState<string[]>([]);
   const [isPreviewing, setIsPreviewing] = useState(false);
 
   function leaveEditor(savedProject: AdminProject): void {
@@ -64,7 +64,10 @@ export function ProjectEditor({ project }: { project?: AdminProject }): ReactEle
 
   function showErrors(errors: FieldErrors<ProjectDefinition>): void {
     const invalidField = form.getValues('fields').find((_, index) => errors.fields?.[index]);
-    setOpenKey(invalidField?.key ?? null);
+    if (invalidField) {
+      // Open cards stay open, because closing one would move the scroll target.
+      setOpenKeys([...openKeys, invalidField.key]);
+    }
     scrollToFirstError({ ...errors, ...(invalidField && { [invalidField.key]: true }) });
   }
 
@@ -114,8 +117,8 @@ export function ProjectEditor({ project }: { project?: AdminProject }): ReactEle
       )}
       <FieldList
         form={form}
-        openKey={openKey}
-        onOpenKeyChange={setOpenKey}
+        openKeys={openKeys}
+        onOpenKeysChange={setOpenKeys}
         trackFields={trackFields}
       />
       {isPreviewing && (

@@ -1,0 +1,158 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { createInMemoryServer } from '../../dev/inMemoryServer';
+import {
+  createProjectField,
+  createStoredProject,
+  createStoredRecord,
+} from '../../dev/inMemoryServer/projects';
+import { advanceTime, renderApp } from '../support/renderApp';
+
+const depthField = createProjectField({ unit: 'm' });
+const noteField = createProjectField({ key: 'note', label: 'Note', type: 'text' });
+const project = createStoredProject({ fields: [depthField, noteField], isMember: false });
+const record = createStoredRecord(project);
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await advanceTime(0);
+}
+
+async function typeText(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime(0);
+}
+
+function openProject(subpath = '') {
+  const server = createInMemoryServer({ role: 'admin' });
+  server.projects.putProject(project);
+  server.projects.records.set(record.id, record);
+  server.projects.members.push({ id: 'member', email: 'kai@example.org', projectId: project.id });
+  return renderApp(`/admin/projects/${project.id}${subpath}`, { server });
+}
+
+test('a project needs a name and a field', async () => {
+  await renderApp('/admin/projects/new', { server: createInMemoryServer({ role: 'admin' }) });
+
+  await pressButton('Create project');
+
+  expect(await screen.findByText('Give the project a name')).toBeOnTheScreen();
+  expect(screen.getByText('Add at least one field')).toBeOnTheScreen();
+});
+
+test('renaming and reordering a field keeps its key', async () => {
+  const { server } = await openProject('/edit');
+
+  await pressButton('Edit Note');
+  await typeText('Label', 'Remarks');
+  await pressButton('Move Remarks up');
+  await pressButton('Save changes');
+
+  expect(await screen.findByText('Project saved')).toBeOnTheScreen();
+  expect(server.projects.listProjects()).toMatchObject([
+    { fields: [{ ...noteField, label: 'Remarks' }, depthField] },
+  ]);
+});
+
+test('saving opens a closed field that has an error', async () => {
+  await openProject('/edit');
+  await pressButton('Add field');
+  await pressButton(/^Choice/);
+  await pressButton('Edit Depth');
+
+  await pressButton('Save changes');
+
+  expect(await screen.findByText('Add at least one choice')).toBeOnTheScreen();
+});
+
+test('removing a field can be undone', async () => {
+  await openProject('/edit');
+  await pressButton('Edit Depth');
+  await pressButton('Remove field');
+  expect(screen.queryByText('Depth')).toBeNull();
+
+  await pressButton('Undo');
+
+  expect(screen.getByRole('button', { name: 'Move Depth up' })).toBeDisabled();
+});
+
+test('the preview applies the form’s rules to an unsaved field', async () => {
+  await openProject('/edit');
+  await pressButton('Add field');
+  await pressButton(/A count or a measurement/);
+  await typeText('Label', 'Swell');
+
+  await pressButton('Preview');
+  await typeText('Swell', 'high');
+
+  expect(await screen.findByText('Enter a number')).toBeOnTheScreen();
+});
+
+test('closing the editor with changes asks first', async () => {
+  await openProject('/edit');
+  await pressButton('Move Note up');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a closed project can be reopened', async () => {
+  const { server } = await openProject();
+  await pressButton('Close project');
+  await pressButton('Close it');
+
+  await pressButton('Reopen project');
+  await pressButton('Reopen it');
+
+  expect(await screen.findByText('Project reopened')).toBeOnTheScreen();
+  expect(server.projects.listProjects()).toMatchObject([{ active: true }]);
+});
+
+test('an invalid email is marked and not sent', async () => {
+  const { server } = await openProject('/members');
+
+  await typeText('Email', 'lena');
+  await pressButton('Add member');
+
+  expect(await screen.findByText('Enter an email address')).toBeOnTheScreen();
+  expect(server.projects.members).toHaveLength(1);
+});
+
+test('a removed member leaves the list', async () => {
+  await openProject('/members');
+
+  await pressButton('Remove kai@example.org');
+  await pressButton('Remove');
+
+  expect(await screen.findByText('No members yet')).toBeOnTheScreen();
+});
+
+test('a record’s detail names its author and its answers', async () => {
+  await openProject('/records');
+
+  await pressButton(/Depth 12 m/);
+
+  expect(await screen.findByText('marisol@example.org')).toBeOnTheScreen();
+  expect(screen.getByText('12 m')).toBeOnTheScreen();
+});
+
+test('the export is shared as a CSV file named after the project', async () => {
+  const { standIns } = await openProject();
+
+  await pressButton('Export as CSV');
+
+  expect(standIns.files.sharedFiles).toMatchObject([
+    { fileName: 'kelp-forest-watch-records.csv', mimeType: 'text/csv' },
+  ]);
+});
+
+test('an export without signal says why it failed', async () => {
+  const { server } = await openProject();
+  await screen.findByText('Export as CSV');
+  server.setFault({ kind: 'unreachable' });
+
+  await pressButton('Export as CSV');
+
+  expect(await screen.findByText(/Check your signal/)).toBeOnTheScreen();
+});
