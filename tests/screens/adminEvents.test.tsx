@@ -3,7 +3,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { createInMemoryServer, type InMemoryServer } from '../../dev/inMemoryServer';
 import { createEvent } from '../../dev/inMemoryServer/events';
 import { pressButton } from '../support/pressButton';
-import { renderApp } from '../support/renderApp';
+import { advanceTime, renderApp } from '../support/renderApp';
 
 const event = createEvent({ lat: 34.16, lng: -119.23 });
 
@@ -11,6 +11,7 @@ async function renderAsAdmin(url: string): Promise<InMemoryServer> {
   const server = createInMemoryServer({ role: 'admin' });
   server.events.putEvent(event, ['Noor Haddad']);
   await renderApp(url, { server });
+  await advanceTime(100);
   return server;
 }
 

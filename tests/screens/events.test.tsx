@@ -9,10 +9,12 @@ import type { TestPhone } from '../support/createTestPhone';
 import { pressButton } from '../support/pressButton';
 import { advanceTime, renderApp } from '../support/renderApp';
 
-function renderWithEvents(url: string, events: EventResponse[]): Promise<TestPhone> {
+async function renderWithEvents(url: string, events: EventResponse[]): Promise<TestPhone> {
   const server = createInMemoryServer();
   events.forEach((event) => server.events.putEvent(event));
-  return renderApp(url, { server });
+  const phone = await renderApp(url, { server });
+  await advanceTime(100);
+  return phone;
 }
 
 test('an RSVP takes a place', async () => {

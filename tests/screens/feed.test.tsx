@@ -6,7 +6,7 @@ import type { PostResponse } from '@/services/api/generated';
 import { createInMemoryServer } from '../../dev/inMemoryServer';
 import { createComment, createPost } from '../../dev/inMemoryServer/community';
 import type { TestPhone } from '../support/createTestPhone';
-import { pressButton, SETTLE_TIME_MS } from '../support/pressButton';
+import { pressButton } from '../support/pressButton';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 async function renderFeed({ isOwnPost = false } = {}): Promise<TestPhone & { post: PostResponse }> {
@@ -20,13 +20,13 @@ async function renderFeed({ isOwnPost = false } = {}): Promise<TestPhone & { pos
   );
   const phone = await renderApp('/community', { server });
   await screen.findByText(post.body);
-  await advanceTime(SETTLE_TIME_MS);
+  await advanceTime(100);
   return Object.assign(phone, { post });
 }
 
 async function runAndSettle(action: () => unknown): Promise<void> {
   await act(async () => action());
-  await advanceTime(SETTLE_TIME_MS);
+  await advanceTime(100);
 }
 
 describe('loading', () => {
@@ -50,6 +50,7 @@ describe('loading', () => {
       );
     }
     await renderApp('/community', { server });
+    await screen.findByText('Show more');
 
     await pressButton('Show more');
 
@@ -232,6 +233,7 @@ test('a blocked person can be unblocked in Profile', async () => {
   const { author } = createPost();
   server.community.blockedUsers.set(author.id, author);
   await renderApp('/profile/blocked', { server });
+  await screen.findByText(author.displayName);
 
   await pressButton('Unblock Tomas');
 

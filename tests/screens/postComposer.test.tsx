@@ -1,12 +1,12 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import type { TestPhone } from '../support/createTestPhone';
-import { pressButton, SETTLE_TIME_MS } from '../support/pressButton';
+import { pressButton } from '../support/pressButton';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 async function typePost(text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText('Your post'), text);
-  await advanceTime(SETTLE_TIME_MS);
+  await advanceTime(100);
 }
 
 function listPostBodies({ server }: TestPhone): string[] {
@@ -15,6 +15,7 @@ function listPostBodies({ server }: TestPhone): string[] {
 
 test('a published post shows in the feed', async () => {
   await renderApp('/community');
+  await screen.findByText('No posts yet');
   await pressButton('Write a post');
   await typePost('Flat calm at the islands');
 
@@ -74,6 +75,7 @@ test('text edited after a lost reply replaces the stored post', async () => {
 
 test('discarding deletes the draft', async () => {
   await renderApp('/community');
+  await screen.findByText('No posts yet');
   await pressButton('Write a post');
   await typePost('Flat calm');
   await pressButton('Close');
