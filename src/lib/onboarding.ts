@@ -1,8 +1,6 @@
 import { z } from 'zod';
 
-import type { LocationPermission } from '@/services/device/location';
-import type { NotificationPermission } from '@/services/device/notifier';
-
+import type { LocationPermission, NotificationPermission } from './permissions';
 import type { Profile } from './profile';
 
 export const PERMISSION_STEPS = ['location', 'backgroundLocation', 'notifications'] as const;

@@ -39,6 +39,15 @@ test('sign-out with everything synced leaves no key, photo or shared file', asyn
   expect(phone.standIns.files.sharedFiles).toEqual([]);
 });
 
+test('sign-out forgets the email of an unfinished renewal', async () => {
+  const phone = await createTestPhone();
+  await phone.services.session.codeRequest.sendCode(EMAIL_A);
+
+  await phone.services.session.signOut();
+
+  expect([...phone.standIns.storage.values.values()].join()).not.toContain(EMAIL_A);
+});
+
 test('sign-out keeps an unsent entry with its photo, and wipes a synced one', async () => {
   const phone = await createTestPhone();
   const userId = phone.account.id;

@@ -79,6 +79,7 @@ export function createSession(phone: PhoneServices): Session {
     store.setState({ account: null, wasAccountDeleted: reason === 'deleted' });
     await account.close();
     await runPendingWipes();
+    await codeRequest.clear();
   }
 
   async function signOutAccount(account: Account): Promise<void> {

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
-import { Screen } from '@/components/common/Screen';
 import { CodeScene } from '@/components/onboarding/scenes';
 import { useAction } from '@/hooks/account/useAction';
 import { useResendCountdown } from '@/hooks/account/useResendCountdown';
@@ -18,7 +17,7 @@ import {
 } from '@/lib/signIn';
 
 import { CodeInput } from './CodeInput';
-import { SignInIntro } from './SignInIntro';
+import { SignInLayout } from './SignInLayout';
 
 interface CodeStepProps {
   request: CodeRequest;
@@ -51,9 +50,15 @@ export function CodeStep({ request: { email, sentAt }, onBack }: CodeStepProps):
   }
 
   return (
-    <Screen
-      title="Sign in"
-      background="surface"
+    <SignInLayout
+      title="Check your email"
+      text={
+        <>
+          We sent a code that works for {CODE_LIFETIME_MINUTES} minutes to{' '}
+          <AppText variant="bodyStrong">{email}</AppText>
+        </>
+      }
+      picture={<CodeScene />}
       onBack={onBack}
       footer={
         <>
@@ -67,10 +72,6 @@ export function CodeStep({ request: { email, sentAt }, onBack }: CodeStepProps):
         </>
       }
     >
-      <SignInIntro picture={<CodeScene />} title="Check your email">
-        We sent a code that works for {CODE_LIFETIME_MINUTES} minutes to{' '}
-        <AppText variant="bodyStrong">{email}</AppText>
-      </SignInIntro>
       <CodeInput
         code={shownCode}
         error={isCodeRefused ? 'Code not valid' : undefined}
@@ -85,6 +86,6 @@ export function CodeStep({ request: { email, sentAt }, onBack }: CodeStepProps):
         isBusy={resend.isRunning}
         onPress={resend.run}
       />
-    </Screen>
+    </SignInLayout>
   );
 }

@@ -6,7 +6,6 @@ import { Controller, useForm } from 'react-hook-form';
 
 import { Button } from '@/components/common/Button';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
-import { Screen } from '@/components/common/Screen';
 import { TextField } from '@/components/common/TextField';
 import { EmailScene } from '@/components/onboarding/scenes';
 import { useAction } from '@/hooks/account/useAction';
@@ -14,7 +13,7 @@ import { useServices } from '@/hooks/useServices';
 import { isUnreachable } from '@/lib/errors';
 import { emailFormSchema, getSignInMessages } from '@/lib/signIn';
 
-import { SignInIntro } from './SignInIntro';
+import { SignInLayout } from './SignInLayout';
 
 interface EmailStepProps {
   initialEmail: string;
@@ -31,9 +30,14 @@ export function EmailStep({ initialEmail, isRenewal }: EmailStepProps): ReactEle
   const send = useAction(handleSubmit(({ email }) => codeRequest.sendCode(email)));
 
   return (
-    <Screen
-      title="Sign in"
-      background="surface"
+    <SignInLayout
+      title={isRenewal ? 'Confirm it’s you' : 'What’s your email?'}
+      text={
+        isRenewal
+          ? 'A new code gets you syncing again. Everything you logged is still here.'
+          : 'We’ll send you a code, so there’s no password. New here? This makes your account.'
+      }
+      picture={<EmailScene />}
       footer={
         <>
           <ErrorNotice error={send.error} messagesByCode={getSignInMessages(send.error)} />
@@ -45,14 +49,6 @@ export function EmailStep({ initialEmail, isRenewal }: EmailStepProps): ReactEle
         </>
       }
     >
-      <SignInIntro
-        picture={<EmailScene />}
-        title={isRenewal ? 'Confirm it’s you' : 'What’s your email?'}
-      >
-        {isRenewal
-          ? 'A new code gets you syncing again. Everything you logged is still here.'
-          : 'We’ll send you a code, so there’s no password. New here? This makes your account.'}
-      </SignInIntro>
       <Controller
         control={control}
         name="email"
@@ -83,6 +79,6 @@ export function EmailStep({ initialEmail, isRenewal }: EmailStepProps): ReactEle
           onPress={() => router.navigate('/terms')}
         />
       )}
-    </Screen>
+    </SignInLayout>
   );
 }

@@ -87,9 +87,10 @@ export function ProfileScene(): ReactElement {
 export function EmailScene(): ReactElement {
   return (
     <Scene>
-      <SeaBackdrop horizonPercent={70} />
-      <Boat x={38} y={48} size={190} />
-      <SceneFigure name="seabird" x={76} y={58} size={104} />
+      <SeaBackdrop horizonPercent={52} />
+      <SceneFigure name="seabird" x={78} y={45} size={104} />
+      <SceneFigure name="turtle" x={34} y={72} size={120} />
+      <SceneFigure name="coral" x={84} y={91} size={88} />
     </Scene>
   );
 }
@@ -97,9 +98,10 @@ export function EmailScene(): ReactElement {
 export function CodeScene(): ReactElement {
   return (
     <Scene>
-      <SeaBackdrop horizonPercent={70} />
-      <SceneFigure name="dolphin" x={62} y={50} size={170} />
-      <SceneFigure name="dolphin" x={30} y={62} size={110} />
+      <SeaBackdrop horizonPercent={60} />
+      <SceneFigure name="dolphin" x={64} y={46} size={170} />
+      <SceneFigure name="dolphin" x={28} y={58} size={110} />
+      <SceneFigure name="plant" x={88} y={89} size={92} />
     </Scene>
   );
 }

@@ -1,7 +1,7 @@
 import type { PositionFix } from '@/lib/coordinates';
+import type { LocationPermission } from '@/lib/permissions';
 
-/** `foreground` is "while using"; `background` is "always". */
-export type LocationPermission = 'undetermined' | 'denied' | 'foreground' | 'background';
+export type { LocationPermission };
 
 export interface LocationProvider {
   getPermission(): Promise<LocationPermission>;

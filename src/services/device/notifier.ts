@@ -1,4 +1,6 @@
-export type NotificationPermission = 'undetermined' | 'denied' | 'granted';
+import type { NotificationPermission } from '@/lib/permissions';
+
+export type { NotificationPermission };
 
 export interface Notifier {
   getPermission(): Promise<NotificationPermission>;

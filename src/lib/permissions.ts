@@ -1,0 +1,4 @@
+/** `foreground` is "while using"; `background` is "always". */
+export type LocationPermission = 'undetermined' | 'denied' | 'foreground' | 'background';
+
+export type NotificationPermission = 'undetermined' | 'denied' | 'granted';
