@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { colors, radii, spacing } from '@/theme';
+import { colors, radii, spacing, speciesGroupColors } from '@/theme';
 
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -23,9 +23,11 @@ export function EmptyState({
   action,
 }: EmptyStateProps): ReactElement {
   const discSize = Math.min(MAX_DISC_SIZE, useWindowDimensions().height * 0.2);
+  // The seabird is white, and would vanish on a white disc.
+  const backgroundColor = illustration === 'seabird' ? speciesGroupColors.seabird : colors.surface;
   return (
     <View style={styles.container}>
-      <View style={[styles.disc, { width: discSize, height: discSize }]}>
+      <View style={[styles.disc, { width: discSize, height: discSize, backgroundColor }]}>
         <Illustration name={illustration} size={discSize * 0.72} />
       </View>
       <AppText role="heading" variant="heading" align="center">
@@ -52,7 +54,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginBottom: spacing.sm,
     borderRadius: radii.round,
-    backgroundColor: colors.surface,
   },
   message: { maxWidth: 290 },
   action: { minWidth: 140, marginTop: spacing.sm },
