@@ -1,17 +1,13 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { createInMemoryServer } from '../../dev/inMemoryServer';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { pressButton } from '../support/pressButton';
+import { renderApp } from '../support/renderApp';
 
 async function renderScience(server = createInMemoryServer({ role: 'admin' })) {
   const phone = await renderApp('/admin/science', { server });
   await screen.findByText('Darwin Core Archive');
   return phone;
-}
-
-async function exportArchive() {
-  fireEvent.press(screen.getByRole('button', { name: 'Export archive' }));
-  await advanceTime(0);
 }
 
 test('the summary counts the records and the free-text entries that are left out', async () => {
@@ -24,7 +20,7 @@ test('the summary counts the records and the free-text entries that are left out
 test('the export shares the server’s archive', async () => {
   const { server, standIns } = await renderScience();
 
-  await exportArchive();
+  await pressButton('Export archive');
 
   expect(standIns.files.sharedFiles).toMatchObject([
     { mimeType: 'application/zip', content: server.science.archive },
@@ -35,7 +31,7 @@ test('an export without signal says why it failed', async () => {
   const { server } = await renderScience();
   server.setFault({ kind: 'unreachable' });
 
-  await exportArchive();
+  await pressButton('Export archive');
 
   expect(await screen.findByText(/Can’t reach Shoalbook/)).toBeOnTheScreen();
 });

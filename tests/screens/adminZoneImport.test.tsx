@@ -1,23 +1,19 @@
 import type { AxiosProgressEvent, InternalAxiosRequestConfig } from 'axios';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { MAX_FILE_BYTES } from '@/lib/adminZoneImport';
 
 import { createInMemoryServer, type InMemoryServer } from '../../dev/inMemoryServer';
 import { createImportedZone, createInspection } from '../../dev/inMemoryServer/adminZones';
 import { HttpError } from '../../dev/inMemoryServer/routes';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { pressButton } from '../support/pressButton';
+import { renderApp } from '../support/renderApp';
 
 let server: InMemoryServer;
 
 beforeEach(() => {
   server = createInMemoryServer({ role: 'admin' });
 });
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(0);
-}
 
 async function pickFile() {
   const phone = await renderApp('/admin/zones/import', { server });

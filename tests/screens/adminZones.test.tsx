@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createInMemoryServer } from '../../dev/inMemoryServer';
 import { createZone } from '../../dev/inMemoryServer/zones';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { pressButton } from '../support/pressButton';
+import { renderApp } from '../support/renderApp';
 
 const ZONE = createZone({ rules: ['No take.', 'No anchoring.'] });
 
@@ -10,11 +11,6 @@ function createServer(...zones: (typeof ZONE)[]) {
   const server = createInMemoryServer({ role: 'admin' });
   zones.forEach(server.zones.putZone);
   return server;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(0);
 }
 
 async function renderEditor(zone = ZONE) {

@@ -54,7 +54,7 @@ export interface ZoneImport {
 export function useZoneImport(): ZoneImport {
   const { client } = useAccount();
   const { organisations } = useProfile();
-  const { adapters, toasts } = useServices();
+  const { adapters } = useServices();
   const refreshZones = useRefreshZones();
   const [state, setState] = useState<ImportState>({ step: 'file' });
   const [transfer, setTransfer] = useState<ImportTransfer | null>(null);
@@ -105,7 +105,12 @@ export function useZoneImport(): ZoneImport {
   }
 
   async function requestPreview(draft: ImportDraft): Promise<ImportState> {
-    const parameters = { ...createImportParameters(draft.choices), dryRun: true };
+    // With `replaceChanged`, a changed zone is shown in the type that it keeps.
+    const parameters = {
+      ...createImportParameters(draft.choices),
+      dryRun: true,
+      replaceChanged: true,
+    };
     const preview = await sendZoneImport(client, startUpload(draft.file, 'preview'), parameters);
     return { step: 'preview', draft, preview };
   }
@@ -114,7 +119,7 @@ export function useZoneImport(): ZoneImport {
     const parameters = { ...createImportParameters(draft.choices), replaceChanged };
     const result = await sendZoneImport(client, startUpload(draft.file, 'import'), parameters);
     refreshZones();
-    toasts.showSuccess('Zones imported');
+    adapters.system.playHaptic('success');
     return { step: 'result', result, hasReplacedBoundaries: replaceChanged };
   }
 

@@ -55,5 +55,5 @@ export function ZoneMapPreview({
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', borderRadius: radii.card },
-  button: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  button: { position: 'absolute', bottom: spacing.xs, right: spacing.xs },
 });

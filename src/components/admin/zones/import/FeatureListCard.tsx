@@ -9,9 +9,15 @@ import { formatNumber } from '@/lib/formatting';
 const INITIAL_ROW_COUNT = 5;
 const PAGE_ROW_COUNT = 50;
 
+export interface FeatureRow {
+  featureIndex: number;
+  title: string;
+  subtitle: string;
+}
+
 interface FeatureListCardProps extends Pick<ListRowProps, 'icon' | 'tone'> {
   title: string;
-  rows: readonly { featureIndex: number; title: string; subtitle?: string }[];
+  rows: readonly FeatureRow[];
 }
 
 /** A file can have thousands of rows, so they are revealed a page at a time. */

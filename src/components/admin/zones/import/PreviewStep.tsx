@@ -1,3 +1,4 @@
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { SwapIcon } from 'phosphor-react-native/src/icons/Swap';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,17 +12,27 @@ import type { ImportDraft, ZoneImport } from '@/hooks/adminZones/useZoneImport';
 import { countZonesByStatus, getOutlineBounds } from '@/lib/adminZoneImport';
 import { formatCount, formatNumber } from '@/lib/formatting';
 import { ZONE_TYPE_LABELS, ZONE_TYPES } from '@/lib/zone';
-import type { ImportedZone, ZoneImportResponse } from '@/services/api/generated';
+import type { ImportedZone, ZoneImportResponse, ZoneImportStatus } from '@/services/api/generated';
 import type { MapZone } from '@/services/device/mapView';
 import { spacing } from '@/theme';
 
 import { ZoneMapPreview } from '../ZoneMapPreview';
-import { FeatureListCard } from './FeatureListCard';
+import { FeatureListCard, type FeatureRow } from './FeatureListCard';
 import { ImportStep } from './ImportStep';
 import { SkippedCard } from './SkippedCard';
 
 function convertToMapZone({ featureIndex, name, type, outline }: ImportedZone): MapZone {
   return { id: String(featureIndex), name, type, polygons: outline?.coordinates ?? [] };
+}
+
+function listRows(zones: readonly ImportedZone[], status: ZoneImportStatus): FeatureRow[] {
+  return zones
+    .filter((zone) => zone.status === status)
+    .map(({ featureIndex, name, type }) => ({
+      featureIndex,
+      title: name,
+      subtitle: ZONE_TYPE_LABELS[type],
+    }));
 }
 
 function TypeLegend({ zones }: { zones: readonly ImportedZone[] }): ReactElement {
@@ -52,9 +63,6 @@ export function PreviewStep({
   const bounds = useMemo(() => getOutlineBounds(zones), [zones]);
   const counts = countZonesByStatus(zones);
   const importCount = counts.new + counts.changed;
-  const changedRows = zones
-    .filter(({ status }) => status === 'changed')
-    .map(({ featureIndex, name }) => ({ featureIndex, title: name }));
 
   function importZones(replaceChanged: boolean): void {
     setIsAsking(false);
@@ -92,9 +100,15 @@ export function PreviewStep({
         title="Changed boundaries"
         icon={SwapIcon}
         tone="warning"
-        rows={changedRows}
+        rows={listRows(zones, 'changed')}
       />
       <SkippedCard title="Will be skipped" features={skipped} />
+      <FeatureListCard
+        title="New zones"
+        icon={PlusIcon}
+        tone="info"
+        rows={listRows(zones, 'new')}
+      />
       {isAsking && (
         <ConfirmDialog
           title={`Replace ${formatCount(counts.changed, 'boundary', 'boundaries')}?`}
