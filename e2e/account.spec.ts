@@ -46,7 +46,7 @@ test('the diary exports as CSV with no signal', async ({ page, phone, getAccount
 test('everything downloads as a ZIP', async ({ page, signIn }) => {
   await signIn('fresh', { url: '/profile/export' });
 
-  const download = await downloadFile(page, 'Download everything');
+  const download = await downloadFile(page, 'Download ZIP');
 
   expect(await readFile(await download.path(), 'latin1')).toMatch(/^PK[^]*profile\.csv/);
 });

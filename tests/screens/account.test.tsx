@@ -100,7 +100,7 @@ describe('export', () => {
     const { server } = await renderApp('/profile/export');
     server.setFault({ kind: 'timeout' });
 
-    await pressButton('Download everything');
+    await pressButton('Download ZIP');
 
     expect(screen.getByText(/Can’t reach Shoalbook/)).toBeOnTheScreen();
   });

@@ -107,7 +107,7 @@ function AccountExportCard(): ReactElement {
       )}
       <ErrorNotice error={accountExport.error} />
       <Button
-        label="Download everything"
+        label="Download ZIP"
         variant="secondary"
         icon={DownloadSimpleIcon}
         isDisabled={!isConnected}
