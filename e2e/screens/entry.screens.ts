@@ -10,7 +10,7 @@ async function openCatchForm(page: Page): Promise<void> {
 }
 
 // The demo account only fills forms here, which changes nothing on the server.
-test('a catch', async ({ page, phone, signIn, captureScreen }) => {
+test('a catch', async ({ page, signIn, captureScreen }) => {
   await signIn('fisher', { url: '/diary' });
   await expect(page.getByText('synced').first()).toBeVisible();
   await getButton(page, 'Log').click();
@@ -26,8 +26,11 @@ test('a catch', async ({ page, phone, signIn, captureScreen }) => {
 
   await getButton(page, /^Position/).click();
   await captureScreen('entry-position');
-  await getButton(page, 'Use this position').click();
+});
 
+test('photos and the draft', async ({ page, phone, signIn, captureScreen }) => {
+  await signIn('fresh', { url: '/entries/new' });
+  await chooseSpecies(page, 'Kelp bass');
   await getButton(page, 'Add photo').click();
   await phone.pickFiles(getButton(page, 'Choose from library'), [
     SAMPLE_PHOTO_PATH,

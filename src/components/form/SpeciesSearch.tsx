@@ -128,7 +128,7 @@ function SearchContent({
         <ScreenFooter>
           <ListRow
             title={`Use “${text}”`}
-            subtitle="Your own words. You can match it later."
+            subtitle="Match it to a species later"
             icon={PencilSimpleIcon}
             tone="info"
             onPress={() => onSelect({ speciesId: null, speciesText: text })}
@@ -163,7 +163,7 @@ function EmptyResults({
     const advice = allowsFreeText ? ' For now, type the name in your own words.' : '';
     return (
       <EmptyState
-        illustration="seabird"
+        illustration="turtle"
         title="No species list yet"
         message={`It downloads once, as soon as you have signal.${advice}`}
         action={{
@@ -179,7 +179,7 @@ function EmptyResults({
     <EmptyState
       illustration="cephalopod"
       title="No match in the list"
-      message="Check the spelling, or try another name."
+      message="Try another spelling or name."
     />
   ) : (
     <EmptyState
