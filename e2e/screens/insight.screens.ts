@@ -31,7 +31,7 @@ test('free text with too few months', async ({ page, getAccount, signIn, capture
   await signIn(account, { url: '/species/text-smallsilverfishwithayellowtail' });
   await expect(page.getByText('Not enough data yet')).toBeVisible();
   await captureScreen('insight-not-enough-data');
-  await page.getByText(/^You average/).scrollIntoViewIfNeeded();
+  await page.getByText(/^From your one trip/).scrollIntoViewIfNeeded();
   await captureScreen('insight-one-trip');
 });
 

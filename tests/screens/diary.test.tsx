@@ -105,9 +105,10 @@ describe('filters', () => {
     await press('Sightings');
     await press('Species', 'radio');
 
-    await act(() => logEntry(phone, { observedAt: new Date(Date.now() + 1000).toISOString() }));
+    await act(() => logEntry(phone));
 
-    expect(screen.getAllByTestId('entry-row')[0]).toHaveTextContent(/Kelp bass/);
+    expect(screen.getByRole('radio', { name: 'Entries' })).toBeChecked();
+    expect(screen.getByText('Kelp bass')).toBeOnTheScreen();
   });
 
   test('an edit keeps the filter', async () => {
