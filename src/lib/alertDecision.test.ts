@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createZone } from '../../dev/inMemoryServer/zones';
 import { ALERT_COOLDOWN_MS, decideAlerts, INITIAL_ALERT_STATE } from './alertDecision';

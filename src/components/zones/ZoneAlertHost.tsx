@@ -54,7 +54,7 @@ function ZoneAlertCard({ alert, onDismiss }: ZoneAlertCardProps): ReactElement {
           <AppText
             variant="cardTitle"
             color={colors.surface}
-            numberOfLines={2}
+            numberOfLines={3}
             maxFontSizeMultiplier={1.4}
           >
             {title}
