@@ -60,10 +60,6 @@ export const projectDefinitionSchema = z.object({
   fields: z.array(fieldDefinitionSchema).min(1, 'Add at least one field').max(MAX_FIELD_COUNT),
 });
 
-export const projectMemberSchema = z.object({
-  email: z.string().trim().toLowerCase().pipe(z.email('Enter an email address').max(254)),
-});
-
 export type FieldDefinition = z.infer<typeof fieldDefinitionSchema>;
 export type ProjectDefinition = z.infer<typeof projectDefinitionSchema>;
 

@@ -8,18 +8,15 @@ import { Card } from '@/components/common/Card';
 import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
 import { PhotoImage } from '@/components/common/PhotoImage';
+import { PinMap } from '@/components/common/PinMap';
 import { Touchable } from '@/components/common/Touchable';
 import { PhotoViewer } from '@/components/form/PhotoViewer';
-import { useAdapters } from '@/hooks/useServices';
-import { useMapZones } from '@/hooks/zones/useMapZones';
-import { createBoundsAround, formatCoordinates, type Coordinates } from '@/lib/coordinates';
+import { formatCoordinates, type Coordinates } from '@/lib/coordinates';
 import { formatDayAndTime } from '@/lib/formatting';
 import type { Photo } from '@/lib/photo';
 import { findFieldPhoto, type ProjectField, type RecordAnswers } from '@/lib/project';
 import { formatAnswer } from '@/lib/projectLabels';
 import { colors, radii, spacing } from '@/theme';
-
-const MAP_RADIUS_DEGREES = 0.05;
 
 function PhotoAnswer({ photo, label }: { photo: Photo; label: string }): ReactElement {
   const [isViewing, setIsViewing] = useState(false);
@@ -62,22 +59,6 @@ function AnswerRow({
   );
 }
 
-function RecordMap({ lat, lng }: Coordinates): ReactElement {
-  const { MapView } = useAdapters();
-  const [bounds] = useState(createBoundsAround({ lat, lng }, MAP_RADIUS_DEGREES));
-  return (
-    <View style={styles.map}>
-      <MapView
-        accessibilityLabel="Map of the record’s position"
-        isInteractive={false}
-        initialBounds={bounds}
-        zones={useMapZones(bounds)}
-        pin={{ lat, lng }}
-      />
-    </View>
-  );
-}
-
 interface RecordDetailsProps {
   record: RecordAnswers & Coordinates & { recordedAt: string };
   /** Shown opposite the heading of the answers. */
@@ -99,7 +80,10 @@ export function RecordDetails({ record, status, children }: RecordDetailsProps):
           <AnswerRow key={field.key} field={field} record={record} />
         ))}
       </Card>
-      <RecordMap lat={record.lat} lng={record.lng} />
+      <PinMap
+        pin={{ lat: record.lat, lng: record.lng }}
+        accessibilityLabel="Map of the record’s position"
+      />
     </>
   );
 }
@@ -119,5 +103,4 @@ const styles = StyleSheet.create({
   photoAnswer: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch' },
   text: { flexShrink: 1 },
   photo: { width: '100%', aspectRatio: 16 / 10, borderRadius: radii.thumbnail },
-  map: { height: 160, overflow: 'hidden', borderRadius: radii.card },
 });

@@ -10,15 +10,18 @@ import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { TextField } from '@/components/common/TextField';
 import { useAddProjectMember } from '@/hooks/projects/useProjectMembers';
 import { useServices } from '@/hooks/useServices';
-import { projectMemberSchema } from '@/lib/projectDefinition';
+import { emailFormSchema } from '@/lib/signIn';
 
-const ERROR_MESSAGES = { member_limit_reached: 'This project is full. Remove a member first.' };
+const ERROR_MESSAGES = {
+  validation_error: 'That email can’t be used. Check it and try again.',
+  member_limit_reached: 'This project is full. Remove a member first.',
+};
 
 export function AddMemberForm({ projectId }: { projectId: string }): ReactElement {
   const { toasts } = useServices();
   const addMember = useAddProjectMember(projectId);
   const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(projectMemberSchema),
+    resolver: zodResolver(emailFormSchema),
     defaultValues: { email: '' },
   });
   const submitEmail = handleSubmit(({ email }) =>

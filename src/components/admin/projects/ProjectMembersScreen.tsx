@@ -60,10 +60,13 @@ export function ProjectMembersScreen({ projectId }: { projectId: string }): Reac
   const [memberToRemove, setMemberToRemove] = useState<ProjectMemberResponse | null>(null);
 
   function renderMember(member: ProjectMemberResponse): ReactElement {
+    // On one line, a narrow phone would break the address in mid-word.
+    const domainIndex = member.email.lastIndexOf('@');
     return (
       <ListGroup>
         <ListRow
-          title={member.email}
+          title={member.email.slice(0, domainIndex)}
+          subtitle={member.email.slice(domainIndex)}
           leading={<Avatar name={member.email} />}
           trailing={
             <IconButton
