@@ -3,9 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { expect } from './support';
 import { getPostCard, publishPost, reportPost, test } from './support/community';
 
-// A post of one test would raise the "New posts" pill in another.
-test.describe.configure({ mode: 'default' });
-
 function createPostText(): string {
   return `Bait ball off the breakwater ${randomUUID().slice(0, 4)}`;
 }

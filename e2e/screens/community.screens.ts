@@ -51,6 +51,10 @@ test('composer', async ({ page, phone, signIn, captureScreen }) => {
   await page.getByRole('button', { name: 'Post', exact: true }).click();
   await expect(page.getByText(/Your post is kept here/)).toBeVisible();
   await captureScreen('community-composer-failed');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('button', { name: 'Save draft' })).toBeVisible();
+  await captureScreen('community-composer-leave');
 });
 
 test('new posts, reporting and blocking', async ({ page, createMember, signIn, captureScreen }) => {

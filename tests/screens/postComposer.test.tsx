@@ -85,3 +85,16 @@ test('discarding deletes the draft', async () => {
 
   expect(screen.getByLabelText('Your post')).toHaveDisplayValue('');
 });
+
+test('a saved draft is there when the composer opens again', async () => {
+  await renderApp('/community');
+  await screen.findByText('No posts yet');
+  await pressButton('Write a post');
+  await typePost('Flat calm');
+  await pressButton('Close');
+  await pressButton('Save draft');
+
+  await pressButton('Write a post');
+
+  expect(screen.getByLabelText('Your post')).toHaveDisplayValue('Flat calm');
+});

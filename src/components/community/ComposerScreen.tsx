@@ -5,7 +5,7 @@ import { Controller, useWatch } from 'react-hook-form';
 
 import { Avatar } from '@/components/common/Avatar';
 import { Button } from '@/components/common/Button';
-import { DiscardDialog } from '@/components/common/DiscardDialog';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
@@ -35,6 +35,11 @@ export function ComposerScreen(): ReactElement {
   function openFeed(): void {
     guard.allowExit();
     router.dismissTo('/community');
+  }
+
+  function discardPost(): void {
+    void deleteDraft();
+    guard.confirmExit();
   }
 
   return (
@@ -83,7 +88,19 @@ export function ComposerScreen(): ReactElement {
         photos={photos}
         onChange={(nextPhotos) => form.setValue('photos', nextPhotos)}
       />
-      <DiscardDialog guard={guard} title="Discard this post?" onDiscard={deleteDraft} />
+      {guard.isAsking && (
+        <ConfirmDialog
+          title="Leave without posting?"
+          message="Save it as a draft to finish it later."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          isDestructive
+          onConfirm={discardPost}
+          onCancel={guard.cancelExit}
+        >
+          <Button label="Save draft" variant="secondary" onPress={guard.confirmExit} />
+        </ConfirmDialog>
+      )}
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { PagedList } from '@/components/common/PagedList';
 import { TabHeader } from '@/components/common/TabHeader';
 import { useFeed } from '@/hooks/community/useFeed';
 import { useLiveUpdates } from '@/hooks/community/useLiveUpdates';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { getCreationTime } from '@/lib/feed';
 import type { PostResponse } from '@/services/api/generated';
 import { sizes, spacing } from '@/theme';
@@ -25,6 +26,7 @@ function openComposer(): void {
 
 export function FeedScreen(): ReactElement {
   const { query, posts, hasNewPosts, dropOlderPages, showNewPosts } = useFeed();
+  const isOnline = useIsOnline();
   const [menuPost, setMenuPost] = useState<PostResponse | null>(null);
   const listRef = useRef<FlashListRef<PostResponse>>(null);
   useScrollToTop(listRef);
@@ -76,7 +78,9 @@ export function FeedScreen(): ReactElement {
             />
           }
         />
-        {hasNewPosts && <NewPostsPill isBusy={query.isRefetching} onPress={showNewPosts} />}
+        {hasNewPosts && isOnline && (
+          <NewPostsPill isBusy={query.isRefetching} onPress={showNewPosts} />
+        )}
       </View>
       {posts.length > 0 && (
         <FloatingButton label="Post" icon={PencilSimpleIcon} onPress={openComposer} />
