@@ -44,7 +44,11 @@ export function AddMemberForm({ projectId }: { projectId: string }): ReactElemen
             icon={EnvelopeSimpleIcon}
             placeholder="name@example.org"
             hint="They don’t need an account yet. The project is there when they sign in with this email."
-            error={fieldState.error?.message}
+            error={
+              fieldState.error?.type === 'too_small'
+                ? 'Enter their email'
+                : fieldState.error?.message
+            }
             value={field.value}
             onChangeText={field.onChange}
             onSubmitEditing={() => submitEmail()}
