@@ -11,7 +11,9 @@ test('sending a report', async ({ page, phone, signIn, captureScreen }) => {
   await captureScreen('reports-form-invalid');
 
   await fillReport(page);
-  await page.getByText('Your identity is not attached.').scrollIntoViewIfNeeded();
+  await page
+    .getByText('Your identity is not attached.')
+    .evaluate((title) => title.scrollIntoView({ block: 'center' }));
   await captureScreen('reports-form');
 
   await page.getByRole('button', { name: 'Add photo' }).click();

@@ -33,6 +33,7 @@ export function AdminLinkCard({
   const { fontScale } = useWindowDimensions();
   return (
     <Touchable
+      aria-label={[title, badge, subtitle].filter(Boolean).join(', ')}
       onPress={() => router.navigate(href)}
       style={[styles.link, { flexBasis: CARD_BASIS * fontScale }]}
     >
