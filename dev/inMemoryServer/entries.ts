@@ -138,6 +138,7 @@ export function createEntriesResource(users: UsersResource, media: MediaResource
             entries: page.map(({ entry }) => entry),
             cursor: String(page.at(-1)?.revision ?? cursor),
             hasMore: changes.length > limit,
+            remainingCount: changes.length - page.length,
           };
         },
       ),

@@ -16,7 +16,9 @@ WRITER_COUNT = 8
 
 
 def test_empty_diary_has_an_empty_page(client, user):
-    assert pull_page(client, user) == {"entries": [], "cursor": "0", "hasMore": False}
+    page = pull_page(client, user)
+
+    assert page == {"entries": [], "cursor": "0", "hasMore": False, "remainingCount": 0}
 
 
 def test_cursor_pages_through_every_entry_once(client, user):
@@ -29,6 +31,32 @@ def test_cursor_pages_through_every_entry_once(client, user):
     assert (first_page["hasMore"], last_page["hasMore"]) == (True, False)
     pulled_ids = [entry["id"] for entry in first_page["entries"] + last_page["entries"]]
     assert sorted(pulled_ids) == sorted(entry["id"] for entry in entries)
+
+
+def test_remaining_count_is_the_number_of_rows_after_the_page(client, user):
+    push_entries(client, user, *(build_entry() for _ in range(5)))
+
+    pages = [pull_page(client, user, limit=2)]
+    while pages[-1]["hasMore"]:
+        pages.append(pull_page(client, user, limit=2, cursor=pages[-1]["cursor"]))
+
+    assert [page["remainingCount"] for page in pages] == [3, 1, 0]
+
+
+def test_remaining_count_includes_an_edited_entry_once(client, user):
+    entry = build_entry()
+    push_entry(client, user, build_entry())
+    push_entry(client, user, entry)
+    push_entry(client, user, edit_entry(entry, count=2))
+
+    assert pull_page(client, user, limit=1)["remainingCount"] == 1
+
+
+def test_remaining_count_excludes_entries_of_other_users(client, user, admin):
+    push_entry(client, user, build_entry())
+    push_entries(client, admin, build_entry(), build_entry())
+
+    assert pull_page(client, user, limit=1)["remainingCount"] == 0
 
 
 def test_cursor_stays_when_nothing_changed(client, user):

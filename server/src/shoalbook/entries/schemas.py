@@ -5,7 +5,7 @@ from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import PlainSerializer, WithJsonSchema
+from pydantic import Field, PlainSerializer, WithJsonSchema
 from pydantic.json_schema import SkipJsonSchema
 
 from shoalbook.entries.models import EntryKind, Fate
@@ -58,6 +58,7 @@ class EntryPage(ApiModel):
     entries: list[StoredEntry | EntryTombstone]
     cursor: str
     has_more: bool
+    remaining_count: int = Field(description="The number of rows after this page.")
 
 
 class EntryStatus(StrEnum):

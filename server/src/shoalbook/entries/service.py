@@ -5,7 +5,6 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from shoalbook.clock import get_current_time
@@ -25,7 +24,13 @@ from shoalbook.entries.schemas import (
     EntryTombstone,
     StoredEntry,
 )
-from shoalbook.entries.storage import load_entries, reserve_revisions, write_entries
+from shoalbook.entries.storage import (
+    count_changes,
+    load_changes,
+    load_entries,
+    reserve_revisions,
+    write_entries,
+)
 from shoalbook.media.models import MediaPurpose
 from shoalbook.media.service import find_missing_keys
 
@@ -121,15 +126,15 @@ def apply_batch(
 
 
 def list_changes(session: Session, *, user_id: UUID, after_revision: int, limit: int) -> EntryPage:
-    rows = session.scalars(
-        select(Entry)
-        .where(Entry.user_id == user_id, Entry.revision > after_revision)
-        .order_by(Entry.revision)
-        .limit(limit + 1)
-    ).all()
-    entries = rows[:limit]
+    entries = load_changes(session, user_id=user_id, after_revision=after_revision, limit=limit)
+    last_revision = entries[-1].revision if entries else after_revision
+    is_full = len(entries) == limit
+    remaining_count = (
+        count_changes(session, user_id=user_id, after_revision=last_revision) if is_full else 0
+    )
     return EntryPage(
         entries=[present_entry(entry) for entry in entries],
-        cursor=str(entries[-1].revision if entries else after_revision),
-        has_more=len(rows) > limit,
+        cursor=str(last_revision),
+        has_more=remaining_count > 0,
+        remaining_count=remaining_count,
     )

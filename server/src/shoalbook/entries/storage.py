@@ -1,6 +1,6 @@
 """The SQL statements of sync."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from functools import cache
 from uuid import UUID
 
@@ -44,6 +44,18 @@ def load_entries(session: Session, *, user_id: UUID, ids: Collection[UUID]) -> d
         .execution_options(populate_existing=True)
     )
     return {entry.id: entry for entry in session.scalars(query)}
+
+
+def load_changes(
+    session: Session, *, user_id: UUID, after_revision: int, limit: int
+) -> Sequence[Entry]:
+    query = select(Entry).where(Entry.user_id == user_id, Entry.revision > after_revision)
+    return session.scalars(query.order_by(Entry.revision).limit(limit)).all()
+
+
+def count_changes(session: Session, *, user_id: UUID, after_revision: int) -> int:
+    query = select(func.count()).where(Entry.user_id == user_id, Entry.revision > after_revision)
+    return session.execute(query).scalar_one()
 
 
 @cache
