@@ -4,7 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { CodeScene } from '@/components/onboarding/scenes';
-import { useAction } from '@/hooks/account/useAction';
+import { useAction } from '@/hooks/useAction';
 import { useResendCountdown } from '@/hooks/account/useResendCountdown';
 import { useVerifyCode } from '@/hooks/account/useVerifyCode';
 import { useServices } from '@/hooks/useServices';

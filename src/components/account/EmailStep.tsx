@@ -8,7 +8,7 @@ import { Button } from '@/components/common/Button';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { TextField } from '@/components/common/TextField';
 import { EmailScene } from '@/components/onboarding/scenes';
-import { useAction } from '@/hooks/account/useAction';
+import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import { isUnreachable } from '@/lib/errors';
 import { emailFormSchema, getSignInMessages } from '@/lib/signIn';

@@ -15,7 +15,7 @@ import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { SpeciesIllustration } from '@/components/common/SpeciesIllustration';
 import { useAccountExport, useDiaryExport } from '@/hooks/account/useExports';
-import { useIsConnected } from '@/hooks/account/useIsConnected';
+import { useIsConnected } from '@/hooks/useIsConnected';
 import { useUnsentWork } from '@/hooks/account/useUnsentWork';
 import { useAccount } from '@/hooks/useAccount';
 import { useEntries } from '@/hooks/useEntries';

@@ -8,7 +8,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { FactList, type Fact } from '@/components/account/FactList';
 import { Button } from '@/components/common/Button';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
-import { useAction } from '@/hooks/account/useAction';
+import { useAction } from '@/hooks/useAction';
 import { BACKGROUND_LOCATION_DISCLOSURE, type PermissionStep } from '@/lib/onboarding';
 
 import { BackgroundLocationScene, LocationScene, NotificationsScene } from './scenes';

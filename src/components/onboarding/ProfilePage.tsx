@@ -9,7 +9,7 @@ import { Button } from '@/components/common/Button';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { Field } from '@/components/common/Field';
 import { ProfileFields } from '@/components/profile/ProfileFields';
-import { useAction } from '@/hooks/account/useAction';
+import { useAction } from '@/hooks/useAction';
 import { useProfileForm } from '@/hooks/profile/useProfileForm';
 import { useAccount } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';

@@ -4,7 +4,7 @@ import { FactList } from '@/components/account/FactList';
 import { SCIENCE_FACTS } from '@/components/account/privacyFacts';
 import { Button } from '@/components/common/Button';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
-import { useAction } from '@/hooks/account/useAction';
+import { useAction } from '@/hooks/useAction';
 import { useAccount } from '@/hooks/useAccount';
 
 import { ScienceScene } from './scenes';

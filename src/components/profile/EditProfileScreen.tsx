@@ -10,7 +10,7 @@ import { DiscardDialog } from '@/components/common/DiscardDialog';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
-import { useAction } from '@/hooks/account/useAction';
+import { useAction } from '@/hooks/useAction';
 import { navigateBack } from '@/hooks/navigateBack';
 import { useProfileForm } from '@/hooks/profile/useProfileForm';
 import { useAccount, useProfile } from '@/hooks/useAccount';

@@ -8,7 +8,7 @@ import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { SwitchRow } from '@/components/common/SwitchRow';
-import { useAction } from '@/hooks/account/useAction';
+import { useAction } from '@/hooks/useAction';
 import { usePermissions } from '@/hooks/profile/usePermissions';
 import { useUpdateProfile } from '@/hooks/profile/useUpdateProfile';
 import { useProfile } from '@/hooks/useAccount';

@@ -8,7 +8,7 @@ import { createDiaryCsv } from '@/lib/diaryCsv';
 import { getAccountExportUrl } from '@/services/api/account';
 import { fetchProfile } from '@/services/api/profile';
 
-import { useAction, type Action } from './useAction';
+import { useAction, type Action } from '@/hooks/useAction';
 
 function createFileName(subject: string, extension: string): string {
   return `shoalbook-${subject}-${format(new Date(), 'yyyy-MM-dd')}.${extension}`;

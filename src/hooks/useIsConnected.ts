@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { useServices } from '@/hooks/useServices';
+import { useServices } from './useServices';
 
 /** Unlike `useIsOnline`, it stays `true` after a timeout, so that a button can offer the retry. */
 export function useIsConnected(): boolean {
