@@ -110,6 +110,7 @@ def upgrade() -> None:
         "deletion_requests",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("user_id_hash", sa.Text(), nullable=False),
         sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
             "status",
@@ -125,6 +126,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_deletion_requests")),
         sa.UniqueConstraint("user_id", name=op.f("uq_deletion_requests_user_id")),
+        sa.UniqueConstraint("user_id_hash", name=op.f("uq_deletion_requests_user_id_hash")),
     )
     op.create_table(
         "entries",
