@@ -15,7 +15,7 @@ import { useServices } from '@/hooks/useServices';
 import { useMapZones } from '@/hooks/zones/useMapZones';
 import { useZones } from '@/hooks/zones/useZones';
 import { useZonesAt } from '@/hooks/zones/useZonesAt';
-import { createBoundsAround, type Coordinates } from '@/lib/coordinates';
+import { createBoundsAround, type Bounds, type Coordinates } from '@/lib/coordinates';
 import { getFreshLocation, type FormLocation } from '@/lib/formLocation';
 import { getHomeView } from '@/lib/homeView';
 import type { MapHandle } from '@/services/device/mapView';
@@ -32,6 +32,8 @@ const AXIS_FIELDS = [
 interface LocationPickerProps {
   title: string;
   initialLocation: FormLocation | null;
+  /** The view while `initialLocation` is `null`. The default is the home map's. */
+  defaultBounds?: Bounds;
   /** Called after `onDismiss`, with a pinned location. */
   onConfirm: (location: FormLocation) => void;
   onDismiss: () => void;
@@ -41,6 +43,7 @@ interface LocationPickerProps {
 export function LocationPicker({
   title,
   initialLocation,
+  defaultBounds,
   onConfirm,
   onDismiss,
 }: LocationPickerProps): ReactElement {
@@ -49,6 +52,7 @@ export function LocationPicker({
     <FullScreenModal title={title} isScrollable={false} onDismiss={onDismiss}>
       <PickerContent
         initialLocation={initialLocation}
+        defaultBounds={defaultBounds}
         onConfirm={(location) => {
           onDismiss();
           onConfirm(location);
@@ -61,8 +65,9 @@ export function LocationPicker({
 /** Holds the typed text inside the portal, because a portal passes props on one render late. */
 function PickerContent({
   initialLocation,
+  defaultBounds,
   onConfirm,
-}: Pick<LocationPickerProps, 'initialLocation' | 'onConfirm'>): ReactElement {
+}: Pick<LocationPickerProps, 'initialLocation' | 'defaultBounds' | 'onConfirm'>): ReactElement {
   const { adapters, position, toasts } = useServices();
   const { diary } = useAccount();
   const { MapView, system } = adapters;
@@ -74,7 +79,8 @@ function PickerContent({
   const [initialBounds] = useState(() =>
     initialLocation
       ? createBoundsAround(initialLocation, VIEW_RADIUS_DEGREES)
-      : getHomeView(position.store.getState().fix, diary.listEntries()[0], allZones).bounds,
+      : (defaultBounds ??
+        getHomeView(position.store.getState().fix, diary.listEntries()[0], allZones).bounds),
   );
   const [bounds, setBounds] = useState(initialBounds);
   const zones = useMapZones(bounds);

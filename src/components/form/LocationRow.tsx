@@ -6,7 +6,7 @@ import { Field } from '@/components/common/Field';
 import { ListRow, type ListRowProps } from '@/components/common/ListRow';
 import { useIsLocationOff } from '@/hooks/form/useIsLocationOff';
 import { useZonesAt } from '@/hooks/zones/useZonesAt';
-import { formatCoordinates } from '@/lib/coordinates';
+import { formatCoordinates, type Bounds } from '@/lib/coordinates';
 import { formatAccuracy, MAX_PRECISE_ACCURACY_M, type FormLocation } from '@/lib/formLocation';
 
 import { formRowStyles } from './formRowStyles';
@@ -18,6 +18,8 @@ interface LocationRowProps {
   onChange: (location: FormLocation) => void;
   /** Replaces the GPS status in an empty row, for a form that does not call `useLocationFill`. */
   placeholder?: string;
+  /** Where the picker opens while `value` is `null`. */
+  defaultBounds?: Bounds;
   error?: string;
 }
 
@@ -52,6 +54,7 @@ export function LocationRow({
   value,
   onChange,
   placeholder,
+  defaultBounds,
   error,
 }: LocationRowProps): ReactElement {
   const [isPicking, setIsPicking] = useState(false);
@@ -71,6 +74,7 @@ export function LocationRow({
         <LocationPicker
           title={label}
           initialLocation={value}
+          defaultBounds={defaultBounds}
           onConfirm={onChange}
           onDismiss={() => setIsPicking(false)}
         />
