@@ -64,6 +64,7 @@ export function Button({
         variant={isSmall ? 'bodyStrong' : 'cardTitle'}
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={1.5}
         style={styles.label}
       >
         {label}
