@@ -10,12 +10,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '@/theme';
 
+import { HeaderBackdrop } from './HeaderBackdrop';
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+const BACKDROP_HEIGHT = 260;
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Forms are white; screens of cards are grey. */
   background?: 'surface' | 'background';
+  /** Puts the gradient of the tabs behind the header and the first content. */
+  hasBackdrop?: boolean;
   footer?: ReactNode;
   /** Pass `false` when the content is a list or a map, which then gets no padding. */
   isScrollable?: boolean;
@@ -27,6 +32,7 @@ interface ScreenProps extends ScreenHeaderProps {
 /** A pushed screen: header, content and footer, all kept above the keyboard. */
 export function Screen({
   background = 'background',
+  hasBackdrop = false,
   footer,
   isScrollable = true,
   scrollRef,
@@ -41,6 +47,11 @@ export function Screen({
       behavior="padding"
       style={[styles.fill, { backgroundColor: colors[background] }]}
     >
+      {hasBackdrop && (
+        <View style={[styles.backdrop, { height: insets.top + BACKDROP_HEIGHT }]}>
+          <HeaderBackdrop />
+        </View>
+      )}
       <ScreenHeader {...headerProps} />
       {isScrollable ? (
         <ScrollView
@@ -62,6 +73,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  backdrop: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'none' },
   content: {
     flexGrow: 1,
     gap: spacing.sm,

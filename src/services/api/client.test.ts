@@ -31,3 +31,12 @@ test('Retry-After is converted to milliseconds', async () => {
 
   await expect(requestHealth(response)).rejects.toMatchObject({ retryAfterMs: 90_000 });
 });
+
+test('a cancelled request is not reported as a lost connection', async () => {
+  const onSettled = jest.fn();
+  const client = createApiClient({ apiUrl: 'https://api.test', httpAdapter: jest.fn(), onSettled });
+
+  await expect(getHealth({ client, signal: AbortSignal.abort() })).rejects.toThrow('canceled');
+
+  expect(onSettled).not.toHaveBeenCalled();
+});

@@ -1,4 +1,10 @@
-import { create as createAxios, isAxiosError, type AxiosAdapter, type AxiosResponse } from 'axios';
+import {
+  create as createAxios,
+  isAxiosError,
+  isCancel,
+  type AxiosAdapter,
+  type AxiosResponse,
+} from 'axios';
 
 import { ApiError, type ApiErrorKind } from '@/lib/errors';
 
@@ -72,7 +78,8 @@ export function createApiClient({
       return response;
     },
     (error: unknown) => {
-      if (!isAxiosError(error)) {
+      // A cancelled request says nothing about the connection.
+      if (isCancel(error) || !isAxiosError(error)) {
         throw error;
       }
       throwError(
