@@ -7,6 +7,8 @@ export const sizes = {
   button: 56,
   input: 52,
   touchTarget: 48,
+  /** The height of a screen header below the status bar. */
+  header: 64,
   /** Bottom padding that lets a list scroll clear of a floating button. */
   floatingButtonClearance: 96,
 } as const;
