@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
@@ -8,6 +9,7 @@ from tests.support.events import (
     cancel_event,
     create_event,
     get_event,
+    list_events,
     send_event,
     send_rsvp,
 )
@@ -63,6 +65,24 @@ def test_created_event_carries_its_fields_and_organisation(client, user, admin):
 )
 def test_invalid_event_is_refused(client, admin, fields):
     assert send_event(client, admin, **fields).status_code == 422
+
+
+def test_resend_with_the_same_id_updates_the_stored_event(client, user, admin):
+    event_id = str(uuid4())
+    create_event(client, admin, id=event_id)
+
+    create_event(client, admin, id=event_id, title="Spring clean-up")
+
+    assert [(event["id"], event["title"]) for event in list_events(client, user)] == [
+        (event_id, "Spring clean-up")
+    ]
+
+
+def test_id_of_another_organisations_event_is_refused(client, user, other_admin, event):
+    response = send_event(client, other_admin, id=event["id"], title="Spring clean-up")
+
+    assert response.json()["code"] == "id_conflict"
+    assert get_event(client, user, event) == event
 
 
 def test_edit_replaces_fields(client, user, admin, event):

@@ -26,8 +26,9 @@ def list_admin_events(session: DatabaseSession, admin: CurrentAdmin) -> EventLis
 def create_event(
     session: DatabaseSession, admin: CurrentAdmin, request: CreateEventRequest
 ) -> EventResponse:
-    event = admin_service.create_event(session, admin=admin, request=request)
-    return service.get_event(session, event_id=event.id, viewer_id=admin.user.id)
+    """A resend with the same client-made `id` updates the stored event and makes no second one."""
+    event_id = admin_service.create_event(session, admin=admin, request=request)
+    return service.get_event(session, event_id=event_id, viewer_id=admin.user.id)
 
 
 @router.put("/{event_id}")

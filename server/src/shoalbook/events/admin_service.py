@@ -1,9 +1,10 @@
 """Managing the events of an admin's own organisations."""
 
 from datetime import datetime
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from shoalbook.clock import get_current_time
@@ -22,8 +23,12 @@ from shoalbook.organisations.dependencies import Admin
 from shoalbook.users.models import User
 
 
+def is_own_event(session: Session, *, admin: Admin, event_id: UUID) -> bool:
+    return session.scalar(select(Event.org_id).where(Event.id == event_id)) in admin.org_ids
+
+
 def require_own_event(session: Session, *, admin: Admin, event_id: UUID) -> None:
-    if session.scalar(select(Event.org_id).where(Event.id == event_id)) not in admin.org_ids:
+    if not is_own_event(session, admin=admin, event_id=event_id):
         raise NotFoundError("The event")
 
 
@@ -41,13 +46,19 @@ def list_events(session: Session, *, admin: Admin) -> EventList:
     return EventList(events=fetch_events(session, query))
 
 
-def create_event(session: Session, *, admin: Admin, request: CreateEventRequest) -> Event:
+def create_event(session: Session, *, admin: Admin, request: CreateEventRequest) -> UUID:
+    event_id = request.id or uuid4()
     org_id = admin.resolve_org_id(request.org_id)
     require_future_start(request.starts_at)
-    event = Event(**request.model_dump(exclude={"org_id"}), org_id=org_id)
-    session.add(event)
-    session.flush()
-    return event
+    fields = request.model_copy(update={"id": event_id, "org_id": org_id})
+    statement = insert(Event).values(**fields.model_dump())
+    if session.scalar(statement.on_conflict_do_nothing().returning(Event.id)):
+        return event_id
+    if not is_own_event(session, admin=admin, event_id=event_id):
+        raise ApiError(409, "id_conflict", "id belongs to another organisation's event")
+    # The admin may have edited the form since the attempt whose reply was lost.
+    update_event(session, admin=admin, event_id=event_id, request=fields)
+    return event_id
 
 
 def update_event(

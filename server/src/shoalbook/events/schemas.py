@@ -1,31 +1,24 @@
-from datetime import UTC, datetime
+from datetime import datetime
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, AwareDatetime, Field, model_validator
+from pydantic import Field, model_validator
 
 from shoalbook.events.models import EventKind
 from shoalbook.schemas import ApiModel, Latitude, Longitude, Text
+from shoalbook.timestamps import Timestamp
 
 MAX_TITLE_LENGTH = 120
 MAX_PLACE_LENGTH = 200
 MAX_DESCRIPTION_LENGTH = 2000
 MAX_CAPACITY = 10_000
-MIN_START_YEAR = 2000
-MAX_START_YEAR = 2099
-
-
-def normalise_start_time(value: datetime) -> datetime:
-    if not MIN_START_YEAR <= value.year <= MAX_START_YEAR:
-        raise ValueError(f"The year must be from {MIN_START_YEAR} to {MAX_START_YEAR}")
-    return value.astimezone(UTC)
 
 
 class UpdateEventRequest(ApiModel):
     kind: EventKind
     title: Annotated[Text, Field(min_length=1, max_length=MAX_TITLE_LENGTH)]
     description: Annotated[Text, Field(max_length=MAX_DESCRIPTION_LENGTH)] = ""
-    starts_at: Annotated[AwareDatetime, AfterValidator(normalise_start_time)]
+    starts_at: Timestamp
     place: Annotated[Text, Field(min_length=1, max_length=MAX_PLACE_LENGTH)]
     lat: Latitude | None = None
     lng: Longitude | None = None
@@ -39,6 +32,7 @@ class UpdateEventRequest(ApiModel):
 
 
 class CreateEventRequest(UpdateEventRequest):
+    id: UUID | None = None
     org_id: UUID | None = None
 
 
