@@ -134,6 +134,12 @@ def test_the_lookup_needs_no_token_and_returns_only_the_status(client, user):
     assert client.get(f"/reports/{ref_code}").json() == {"status": "received"}
 
 
+def test_the_lookup_forbids_caching(client, user):
+    ref_code = send_report(client, user)
+
+    assert client.get(f"/reports/{ref_code}").headers["Cache-Control"] == "no-store"
+
+
 @pytest.mark.parametrize("separator", ["", " ", "-", " \u2013 "])
 def test_the_lookup_ignores_case_spaces_and_hyphens(client, user, separator):
     ref_code = send_report(client, user).lower()
