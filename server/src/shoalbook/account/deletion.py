@@ -7,7 +7,7 @@ from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, sessionmaker
 
-from shoalbook.account.models import DeletionRequest, DeletionStatus
+from shoalbook.account.models import DeletionRequest, DeletionStatus, hash_user_id
 from shoalbook.auth.sessions import revoke_user_sessions
 from shoalbook.clock import get_current_time
 from shoalbook.community.erasure import erase_user_activity
@@ -32,7 +32,9 @@ def create_deletion_request(session: Session, *, user_id: UUID) -> list[UUID]:
         .values(email=None, science_sharing_enabled=False, deletion_requested_at=now)
     )
     session.execute(
-        insert(DeletionRequest).values(user_id=user_id, requested_at=now).on_conflict_do_nothing()
+        insert(DeletionRequest)
+        .values(user_id=user_id, user_id_hash=hash_user_id(user_id), requested_at=now)
+        .on_conflict_do_nothing()
     )
     return revoke_user_sessions(session, user_id=user_id)
 

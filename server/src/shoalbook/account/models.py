@@ -1,3 +1,4 @@
+import hashlib
 from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
@@ -6,6 +7,11 @@ from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from shoalbook.database import Base
+
+
+def hash_user_id(user_id: UUID) -> str:
+    """A user ID is random, so its hash cannot be reversed."""
+    return hashlib.sha256(user_id.bytes).hexdigest()
 
 
 class DeletionStatus(StrEnum):
@@ -22,6 +28,8 @@ class DeletionRequest(Base):
     user_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), unique=True
     )
+    # Tells the token of an erased account from that of an account which a restore has lost.
+    user_id_hash: Mapped[str] = mapped_column(unique=True)
     requested_at: Mapped[datetime]
     status: Mapped[DeletionStatus] = mapped_column(default=DeletionStatus.PENDING)
     completed_at: Mapped[datetime | None]

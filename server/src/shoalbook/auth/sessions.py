@@ -5,9 +5,10 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, exists, select, update
 from sqlalchemy.orm import Session
 
+from shoalbook.account.models import DeletionRequest, hash_user_id
 from shoalbook.auth.models import AuthSession
 from shoalbook.clock import get_current_time
 from shoalbook.errors import ApiError
@@ -54,17 +55,21 @@ def authenticate_token(session: Session, *, token: str, secret_key: str) -> Call
         claims = jwt.decode(token, load_signing_key(secret_key), [TOKEN_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("invalid_token", "The token is expired or invalid") from error
-    row = session.execute(
-        select(User, AuthSession.id)
-        .outerjoin(AuthSession, AuthSession.id == UUID(claims["sid"]))
-        .where(User.id == UUID(claims["sub"]), User.deletion_requested_at.is_(None))
-    ).one_or_none()
-    if row is None:
+    user_id, session_id = UUID(claims["sub"]), UUID(claims["sid"])
+    user = session.scalar(
+        select(User)
+        .join(AuthSession)
+        .where(User.id == user_id, AuthSession.id == session_id)
+        .where(User.deletion_requested_at.is_(None))
+    )
+    if user:
+        return Caller(user=user, session_id=session_id)
+    # `account_deleted` makes the phone wipe its diary, so a missing user is not proof enough.
+    if session.scalar(
+        select(exists().where(DeletionRequest.user_id_hash == hash_user_id(user_id)))
+    ):
         raise UnauthorizedError("account_deleted", "The token's account was deleted")
-    user, session_id = row
-    if session_id is None:
-        raise UnauthorizedError("invalid_token", "The token's session was revoked")
-    return Caller(user=user, session_id=session_id)
+    raise UnauthorizedError("invalid_token", "The token's session was revoked")
 
 
 def renew_session_token(session: Session, *, session_id: UUID, secret_key: str) -> str:
