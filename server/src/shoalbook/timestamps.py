@@ -1,4 +1,4 @@
-"""The field type for a time that a phone's clock supplied."""
+"""The field type for every time in a request."""
 
 from datetime import UTC, datetime
 from typing import Annotated
@@ -6,7 +6,8 @@ from typing import Annotated
 from pydantic import AfterValidator, AwareDatetime
 
 MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
-MAX_TIMESTAMP = datetime(2200, 1, 1, tzinfo=UTC)
+# A page cursor holds a time as at most 17 digits of microseconds.
+MAX_TIMESTAMP = datetime(5000, 1, 1, tzinfo=UTC)
 
 
 def convert_to_utc(value: datetime) -> datetime:

@@ -3,10 +3,10 @@ from uuid import UUID
 from fastapi import APIRouter, Depends
 
 from shoalbook.community import moderation
-from shoalbook.community.pagination import RequestedPage
 from shoalbook.community.schemas import HiddenPostPage, ReportedCommentPage
 from shoalbook.dependencies import DatabaseSession
 from shoalbook.organisations.dependencies import get_current_admin
+from shoalbook.pagination import RequestedPage
 
 router = APIRouter(prefix="/admin/moderation", dependencies=[Depends(get_current_admin)])
 

@@ -4,12 +4,12 @@ from sqlalchemy import Select, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, contains_eager
 
-from shoalbook.community.models import Comment
-from shoalbook.community.pagination import PageRequest, fetch_page
+from shoalbook.community.models import COMMENT_SORT_KEY, Comment
 from shoalbook.community.posts import get_post, lock_visible_post
 from shoalbook.community.schemas import CommentPage, CommentResponse, CreateCommentRequest
 from shoalbook.community.visibility import is_author_visible
 from shoalbook.errors import ApiError, NotFoundError
+from shoalbook.pagination import PageRequest, fetch_page
 
 
 def select_visible_comments(viewer_id: UUID) -> Select[Comment]:
@@ -26,7 +26,9 @@ def list_comments(
 ) -> CommentPage:
     post = get_post(session, post_id=post_id, viewer_id=viewer_id)
     query = select_visible_comments(viewer_id).where(Comment.post_id == post.id)
-    rows, next_cursor = fetch_page(session, query, model=Comment, page=page, newest_first=False)
+    rows, next_cursor = fetch_page(
+        session, query, sort_key=COMMENT_SORT_KEY, page=page, newest_first=False
+    )
     comments = [CommentResponse.model_validate(comment) for (comment,) in rows]
     return CommentPage(comments=comments, next_cursor=next_cursor)
 

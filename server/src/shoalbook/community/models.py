@@ -101,3 +101,7 @@ class UserBlock(Base):
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
     )
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+POST_SORT_KEY = (Post.created_at, Post.id)
+COMMENT_SORT_KEY = (Comment.created_at, Comment.id)

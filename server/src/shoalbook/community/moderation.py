@@ -7,13 +7,14 @@ from sqlalchemy import Select, func, select, update
 from sqlalchemy.orm import InstrumentedAttribute, Session, contains_eager
 
 from shoalbook.community.models import (
+    COMMENT_SORT_KEY,
+    POST_SORT_KEY,
     AbuseReport,
     Comment,
     CommentAbuseReport,
     Post,
     PostAbuseReport,
 )
-from shoalbook.community.pagination import PageRequest, fetch_page
 from shoalbook.community.schemas import (
     AbuseReasonCount,
     CommentResponse,
@@ -25,6 +26,7 @@ from shoalbook.community.schemas import (
 )
 from shoalbook.community.visibility import is_author_active
 from shoalbook.errors import NotFoundError
+from shoalbook.pagination import PageRequest, fetch_page
 
 
 def select_hidden_posts() -> Select[Post]:
@@ -67,7 +69,7 @@ def count_open_reports(
 
 def list_hidden_posts(session: Session, *, page: PageRequest) -> HiddenPostPage:
     rows, next_cursor = fetch_page(
-        session, select_hidden_posts(), model=Post, page=page, newest_first=False
+        session, select_hidden_posts(), sort_key=POST_SORT_KEY, page=page, newest_first=False
     )
     reports = count_open_reports(
         session,
@@ -84,7 +86,11 @@ def list_hidden_posts(session: Session, *, page: PageRequest) -> HiddenPostPage:
 
 def list_reported_comments(session: Session, *, page: PageRequest) -> ReportedCommentPage:
     rows, next_cursor = fetch_page(
-        session, select_reported_comments(), model=Comment, page=page, newest_first=False
+        session,
+        select_reported_comments(),
+        sort_key=COMMENT_SORT_KEY,
+        page=page,
+        newest_first=False,
     )
     reports = count_open_reports(
         session,

@@ -6,13 +6,13 @@ from sqlalchemy import Select, and_, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, contains_eager
 
-from shoalbook.community.models import Comment, Post, PostLike
-from shoalbook.community.pagination import PageRequest, fetch_page
+from shoalbook.community.models import POST_SORT_KEY, Comment, Post, PostLike
 from shoalbook.community.schemas import CreatePostRequest, PostContent, PostPage, PostResponse
 from shoalbook.community.visibility import is_author_visible, is_post_visible
 from shoalbook.errors import ApiError, NotFoundError
 from shoalbook.media.models import MediaPurpose
 from shoalbook.media.service import require_uploaded_keys
+from shoalbook.pagination import PageRequest, fetch_page
 
 
 def select_visible_posts(viewer_id: UUID) -> Select[Post, int, bool]:
@@ -42,7 +42,11 @@ def build_post_response(post: Post, comment_count: int, is_liked: bool) -> PostR
 
 def list_posts(session: Session, *, viewer_id: UUID, page: PageRequest) -> PostPage:
     rows, next_cursor = fetch_page(
-        session, select_visible_posts(viewer_id), model=Post, page=page, newest_first=True
+        session,
+        select_visible_posts(viewer_id),
+        sort_key=POST_SORT_KEY,
+        page=page,
+        newest_first=True,
     )
     return PostPage(posts=[build_post_response(*row) for row in rows], next_cursor=next_cursor)
 

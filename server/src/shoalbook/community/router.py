@@ -7,7 +7,6 @@ from sqlalchemy.orm import Session
 from shoalbook.auth.dependencies import CurrentUser
 from shoalbook.community import abuse_reports, blocks, comments, posts
 from shoalbook.community.admin_router import router as admin_router
-from shoalbook.community.pagination import RequestedPage
 from shoalbook.community.schemas import (
     AbuseReportRequest,
     AuthorResponse,
@@ -29,6 +28,7 @@ from shoalbook.community.socket_events import (
 )
 from shoalbook.context import AppContext
 from shoalbook.dependencies import Context, DatabaseSession
+from shoalbook.pagination import RequestedPage
 
 POST_LIMIT = RateLimitItemPerHour(60)
 COMMENT_LIMIT = RateLimitItemPerHour(240)

@@ -1,13 +1,12 @@
 """What a phone pushes, and the validation rules that need no stored state."""
 
 from dataclasses import dataclass
-from datetime import UTC, datetime
+from datetime import datetime
 from typing import Annotated, Any, Self
 from uuid import UUID
 
 from pydantic import (
     AfterValidator,
-    AwareDatetime,
     Field,
     GetPydanticSchema,
     PlainValidator,
@@ -25,11 +24,10 @@ from shoalbook.entries.models import EntryKind, Fate
 from shoalbook.entries.schemas import EntryError, EntryErrorCode
 from shoalbook.schemas import ApiModel, Latitude, Longitude, MediaKey, Text
 from shoalbook.species.models import MAX_SPECIES_ID
+from shoalbook.timestamps import Timestamp
 
 MAX_BATCH_SIZE = 500
 MAX_ECHOED_ID_LENGTH = 100
-MIN_YEAR = 1970
-MAX_YEAR = 9998
 REQUIRED_FIELDS = ("kind", "count", "observed_at", "lat", "lng")
 
 
@@ -38,13 +36,7 @@ def truncate_to_milliseconds(value: datetime) -> datetime:
     return value.replace(microsecond=value.microsecond - excess) if excess else value
 
 
-def normalise_timestamp(value: datetime) -> datetime:
-    if not MIN_YEAR <= value.year <= MAX_YEAR:
-        raise ValueError(f"the year must be from {MIN_YEAR} to {MAX_YEAR}")
-    return truncate_to_milliseconds(value.astimezone(UTC))
-
-
-InputTimestamp = Annotated[AwareDatetime, AfterValidator(normalise_timestamp)]
+InputTimestamp = Annotated[Timestamp, AfterValidator(truncate_to_milliseconds)]
 
 
 def create_field_error(field: str, message: str) -> PydanticCustomError:

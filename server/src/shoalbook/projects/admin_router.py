@@ -6,9 +6,9 @@ from uuid import UUID
 from fastapi import APIRouter, Depends
 from fastapi.responses import StreamingResponse
 
-from shoalbook.community.pagination import RequestedPage
 from shoalbook.dependencies import Context, DatabaseSession
 from shoalbook.organisations.dependencies import CurrentAdmin
+from shoalbook.pagination import RequestedPage
 from shoalbook.projects import members, records, service
 from shoalbook.projects.export import stream_records_csv
 from shoalbook.projects.models import Project

@@ -10,18 +10,19 @@ from sqlalchemy.orm import Session, sessionmaker
 
 from shoalbook.csv_export import stream_csv
 from shoalbook.projects.fields import ProjectField, ProjectFieldType, field_list_adapter
-from shoalbook.projects.models import ProjectForm
+from shoalbook.projects.models import RECORD_SORT_KEY, ProjectForm, ProjectRecord
 from shoalbook.projects.records import select_records
+from shoalbook.users.models import User
 
 BATCH_SIZE = 1000
-RECORD_HEADERS = {
-    "id": "Record ID",
-    "recorded_at": "Recorded at",
-    "author_name": "Recorded by",
-    "author_email": "Email",
-    "lat": "Latitude",
-    "lng": "Longitude",
-    "fields_version": "Form version",
+HEADER_BY_COLUMN = {
+    ProjectRecord.id: "Record ID",
+    ProjectRecord.recorded_at: "Recorded at",
+    User.display_name: "Recorded by",
+    User.email: "Email",
+    ProjectRecord.lat: "Latitude",
+    ProjectRecord.lng: "Longitude",
+    ProjectRecord.fields_version: "Form version",
 }
 
 
@@ -80,11 +81,14 @@ def stream_records_csv(session_factory: sessionmaker[Session], project_id: UUID)
                     headers.setdefault(column, header)
                     versions.setdefault(column, set()).add(form.version)
 
-        records = session.execute(
-            select_records(project_id), execution_options={"yield_per": BATCH_SIZE}
-        ).mappings()
+        query = (
+            select_records(project_id)
+            .with_only_columns(*HEADER_BY_COLUMN, ProjectRecord.values)
+            .order_by(*(column.desc() for column in RECORD_SORT_KEY))
+        )
+        records = session.execute(query, execution_options={"yield_per": BATCH_SIZE}).mappings()
         rows = (
-            [record[name] for name in RECORD_HEADERS]
+            [record[column.key] for column in HEADER_BY_COLUMN]
             + [
                 get_cell(column, record["values"])
                 if record["fields_version"] in versions[column]
@@ -93,5 +97,5 @@ def stream_records_csv(session_factory: sessionmaker[Session], project_id: UUID)
             ]
             for record in records
         )
-        header_row = list(number_duplicates([*RECORD_HEADERS.values(), *headers.values()]))
+        header_row = list(number_duplicates([*HEADER_BY_COLUMN.values(), *headers.values()]))
         yield from stream_csv(header_row, rows)

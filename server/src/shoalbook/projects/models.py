@@ -67,3 +67,6 @@ class ProjectRecord(Base):
     lat: Mapped[float]
     lng: Mapped[float]
     recorded_at: Mapped[datetime]
+
+
+RECORD_SORT_KEY = (ProjectRecord.recorded_at, ProjectRecord.id)

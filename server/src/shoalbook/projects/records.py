@@ -1,29 +1,29 @@
 """Storing and listing project records."""
 
-from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_jsonable_python
-from sqlalchemy import Select, select, tuple_
+from sqlalchemy import Select, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from shoalbook.community.pagination import EPOCH, MICROSECOND, PageRequest, decode_cursor
 from shoalbook.errors import ApiError
 from shoalbook.media.models import MediaPurpose
 from shoalbook.media.service import require_uploaded_keys
+from shoalbook.pagination import PageRequest, fetch_page
 from shoalbook.projects.fields import (
     InvalidRecordError,
     ProjectFieldType,
     field_list_adapter,
     validate_answers,
 )
-from shoalbook.projects.models import Project, ProjectForm, ProjectRecord
+from shoalbook.projects.models import RECORD_SORT_KEY, Project, ProjectForm, ProjectRecord
 from shoalbook.projects.schemas import (
     AdminProjectRecord,
     AdminProjectRecordPage,
     ProjectFormResponse,
     ProjectRecordRequest,
+    ProjectRecordResponse,
 )
 from shoalbook.projects.service import get_member_project
 from shoalbook.users.models import User
@@ -70,22 +70,13 @@ def insert_record(
     session.execute(statement.on_conflict_do_nothing())
 
 
-def select_records(project_id: UUID) -> Select[*tuple[Any, ...]]:
-    """Select records with their authors, the latest first, without accounts being deleted."""
+def select_records(project_id: UUID) -> Select[ProjectRecord, str, str | None]:
+    """Select records with their authors' names and emails, without accounts being deleted."""
     return (
-        select(
-            *ProjectRecord.__table__.columns,
-            User.display_name.label("author_name"),
-            User.email.label("author_email"),
-        )
+        select(ProjectRecord, User.display_name, User.email)
         .join_from(ProjectRecord, User)
         .where(ProjectRecord.project_id == project_id, User.deletion_requested_at.is_(None))
-        .order_by(ProjectRecord.recorded_at.desc(), ProjectRecord.id.desc())
     )
-
-
-def encode_cursor(record: AdminProjectRecord) -> str:
-    return f"{(record.recorded_at - EPOCH) // MICROSECOND}_{record.id.hex}"
 
 
 def list_records(
@@ -95,11 +86,17 @@ def list_records(
     query = select_records(project_id)
     if author_id is not None:
         query = query.where(ProjectRecord.user_id == author_id)
-    if page.cursor is not None:
-        sort_key = tuple_(ProjectRecord.recorded_at, ProjectRecord.id)
-        query = query.where(sort_key < decode_cursor(page.cursor))
-    rows = session.execute(query.limit(page.limit + 1)).all()
-    records = [AdminProjectRecord.model_validate(row) for row in rows[: page.limit]]
+    rows, next_cursor = fetch_page(
+        session, query, sort_key=RECORD_SORT_KEY, page=page, newest_first=True
+    )
+    records = [
+        AdminProjectRecord(
+            **dict(ProjectRecordResponse.model_validate(record)),
+            author_name=author_name,
+            author_email=author_email,
+        )
+        for record, author_name, author_email in rows
+    ]
     forms = session.scalars(
         select(ProjectForm)
         .where(ProjectForm.project_id == project_id)
@@ -109,5 +106,5 @@ def list_records(
     return AdminProjectRecordPage(
         records=records,
         forms=[ProjectFormResponse.model_validate(form) for form in forms],
-        next_cursor=encode_cursor(records[-1]) if len(rows) > page.limit else None,
+        next_cursor=next_cursor,
     )

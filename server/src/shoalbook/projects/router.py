@@ -3,8 +3,8 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from shoalbook.auth.dependencies import CurrentUser
-from shoalbook.community.pagination import RequestedPage
 from shoalbook.dependencies import DatabaseSession
+from shoalbook.pagination import RequestedPage
 from shoalbook.projects import records, service
 from shoalbook.projects.admin_router import router as admin_router
 from shoalbook.projects.schemas import (

@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from shoalbook.schemas import ApiModel, Text
+from shoalbook.species.models import MAX_SPECIES_ID
 from shoalbook.zones.models import ZoneType
 
 MAX_NAME_LENGTH = 200
@@ -13,7 +14,6 @@ MAX_RULE_LENGTH = 500
 MAX_SPECIES_LIMIT_COUNT = 200
 MAX_LENGTH_CM = 5000
 MAX_BAG_LIMIT = 100_000
-MAX_SPECIES_ID = 2**31 - 1
 DAYS_PER_LEAP_YEAR = 366
 
 
