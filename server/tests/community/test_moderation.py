@@ -1,4 +1,6 @@
 from concurrent.futures import ThreadPoolExecutor
+from io import BytesIO
+from zipfile import ZipFile
 
 import pytest
 
@@ -75,6 +77,22 @@ def test_photo_of_a_hidden_post_is_for_admins(client, sign_in, user, author, adm
 
     assert client.get(f"/media/{key}", headers=user.headers).status_code == 404
     assert client.get(f"/media/{key}", headers=admin.headers).status_code == 200
+
+
+def test_photo_of_a_hidden_post_is_hidden_from_its_author(client, sign_in, author):
+    key = upload_photo(client, author, "post")
+    hide_post(client, sign_in, create_post(client, author, photoKey=key))
+
+    assert client.get(f"/media/{key}", headers=author.headers).status_code == 404
+
+
+def test_photo_of_a_hidden_post_stays_in_the_export_of_its_author(client, sign_in, author):
+    key = upload_photo(client, author, "post")
+    hide_post(client, sign_in, create_post(client, author, photoKey=key))
+
+    archive = ZipFile(BytesIO(client.get("/me/export", headers=author.headers).content))
+
+    assert f"photos/{key}.jpg" in archive.namelist()
 
 
 def test_queue_lists_hidden_posts_with_their_reasons(client, sign_in, user, admin, post):

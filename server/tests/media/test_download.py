@@ -46,6 +46,14 @@ def test_project_photo_is_shared_only_with_its_organisation(client, context, adm
     assert get_status(client, sign_in(organisation="Reef Watch"), key) == 404
 
 
+def test_deletion_request_hides_a_project_photo(client, context, admin, sign_in):
+    key = upload_photo(client, admin, "project")
+    store_reference(context, purpose="project", key=key, user=admin)
+    client.post("/me/deletion", headers=admin.headers)
+
+    assert get_status(client, sign_in(organisation="Channel Coast Alliance"), key) == 404
+
+
 def test_unknown_key_is_not_found(client, user):
     assert get_status(client, user, "0" * 32) == 404
 

@@ -14,7 +14,7 @@ def can_view_media(session: Session, *, media: Media, user_id: UUID) -> bool:
         case MediaPurpose.ENTRY:
             return is_owner
         case MediaPurpose.POST:
-            return is_owner or can_view_post_photo(session, key=media.key, user_id=user_id)
+            return can_view_post_photo(session, media=media, user_id=user_id)
         case MediaPurpose.PROJECT:
             return is_owner or can_view_project_photo(session, key=media.key, user_id=user_id)
         case MediaPurpose.REPORT:
