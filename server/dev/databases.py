@@ -49,12 +49,19 @@ def migrate_database(database_url: str) -> None:
 
 
 @contextmanager
-def create_temporary_database() -> Iterator[str]:
-    """Yield the URL of a migrated, empty database beside the development database."""
+def create_empty_database() -> Iterator[str]:
+    """Yield the URL of a database without tables, beside the development database."""
     database_url = replace_database_name(get_development_url(), f"shoalbook_tmp_{uuid4().hex}")
     create_database(database_url)
     try:
-        migrate_database(database_url)
         yield database_url
     finally:
         drop_database(database_url)
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[str]:
+    """Yield the URL of a migrated database without rows."""
+    with create_empty_database() as database_url:
+        migrate_database(database_url)
+        yield database_url

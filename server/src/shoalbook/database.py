@@ -10,6 +10,8 @@ from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 
 POOL_SIZE = 10
 CONNECT_TIMEOUT_SECONDS = 5
+# PostGIS functions have high cost estimates, so JIT would compile for longer than queries run.
+SESSION_OPTIONS = "-c timezone=UTC -c jit=off"
 
 
 class Base(DeclarativeBase):
@@ -45,7 +47,7 @@ def create_database_engine(database_url: str) -> Engine:
         pool_size=POOL_SIZE,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": SESSION_OPTIONS},
     )
 
 

@@ -10,10 +10,19 @@ from limits.strategies import MovingWindowRateLimiter
 
 from shoalbook.errors import ApiError
 
+IN_PROCESS_STORAGE_URL = "memory://"
+# A request waits for Redis while it holds a database connection, which sync needs too.
+REDIS_TIMEOUT_SECONDS = 2
+
 
 class RateLimiter:
     def __init__(self, *, storage_url: str, secret_key: str) -> None:
-        storage = storage_from_string(storage_url, wrap_exceptions=True)
+        storage = storage_from_string(
+            storage_url,
+            wrap_exceptions=True,
+            socket_timeout=REDIS_TIMEOUT_SECONDS,
+            socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+        )
         self._limiter = MovingWindowRateLimiter(storage)
         self._secret_key = secret_key.encode()
 

@@ -9,6 +9,7 @@ from limits import parse
 
 from shoalbook.auth.codes import CODE_LIFETIME_MINUTES, CodePurpose, consume_code, issue_code
 from shoalbook.context import AppContext
+from shoalbook.errors import ApiError
 from shoalbook.mail import Mail
 
 CODES_PER_EMAIL = parse("5 per 15 minutes")
@@ -37,6 +38,10 @@ def create_code_mail(*, email: str, code: str, purpose: CodePurpose) -> Mail:
     )
 
 
+def reset_email_limit(context: AppContext, *, email: str) -> None:
+    context.rate_limiter.reset_count(CODES_PER_EMAIL, scope=EMAIL_SCOPE, subject=email)
+
+
 async def send_code(
     context: AppContext, *, email: str, purpose: CodePurpose, client_address: str
 ) -> None:
@@ -52,7 +57,12 @@ async def send_code(
         return code
 
     code = await run_in_threadpool(store_code)
-    await context.mailer.send_mail(create_code_mail(email=email, code=code, purpose=purpose))
+    try:
+        await context.mailer.send_mail(create_code_mail(email=email, code=code, purpose=purpose))
+    except ApiError:
+        # Retries during an SMTP outage must not lock the owner out once it is over.
+        await run_in_threadpool(reset_email_limit, context, email=email)
+        raise
 
 
 def redeem_code(
@@ -69,4 +79,4 @@ def redeem_code(
     if refusal:
         raise refusal
     # The limit protects an inbox from unrequested mail, not from its owner.
-    limiter.reset_count(CODES_PER_EMAIL, scope=EMAIL_SCOPE, subject=email)
+    reset_email_limit(context, email=email)

@@ -2,6 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Form, UploadFile
 from fastapi.responses import FileResponse
+from limits import RateLimitItemPerDay
 
 from shoalbook.auth.dependencies import CurrentUser
 from shoalbook.dependencies import Context, DatabaseSession
@@ -13,6 +14,8 @@ from shoalbook.media.schemas import UploadedMedia
 from shoalbook.media.service import save_upload
 from shoalbook.schemas import MediaKey
 
+# High enough for a phone that sends years of photos at once.
+UPLOAD_LIMIT = RateLimitItemPerDay(10_000)
 JPEG_CONTENT = {"image/jpeg": {"schema": {"type": "string", "format": "binary"}}}
 
 router = APIRouter(tags=["media"])
@@ -27,6 +30,8 @@ def upload_media(
     purpose: Annotated[MediaPurpose, Form()],
 ) -> UploadedMedia:
     """Store a JPEG, PNG or WebP image of at most 10 MB and 16 megapixels."""
+    # Not in Redis: sync must outlive it, and upload times would tie a report photo to its sender.
+    context.local_rate_limiter.count_request(UPLOAD_LIMIT, scope="uploads", subject=str(user.id))
     content = file.file.read(MAX_FILE_BYTES + 1)
     key = save_upload(
         session, context.media_store, content=content, purpose=purpose, user_id=user.id
