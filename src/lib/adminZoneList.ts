@@ -1,11 +1,13 @@
 import { format } from 'date-fns';
 
+import type { ZoneSummary } from '@/services/api/generated';
+
 import { normalizeSearchText } from './species';
 import type { Zone, ZoneType } from './zone';
 
 export type ZoneFilter = 'all' | 'seasonEnded' | 'withoutRules' | ZoneType;
 
-export interface ZoneListItem extends Zone {
+export interface ZoneListItem extends ZoneSummary {
   searchText: string;
   hasSeasonEnded: boolean;
 }
@@ -21,7 +23,10 @@ export function hasSeasonEnded({ type, seasonEnd, isAnnual }: Zone, localDate: D
 }
 
 /** Does the costly work once for a list, so that each keystroke only compares strings. */
-export function createZoneListItems(zones: readonly Zone[], localDate: Date): ZoneListItem[] {
+export function createZoneListItems(
+  zones: readonly ZoneSummary[],
+  localDate: Date,
+): ZoneListItem[] {
   return zones.map((zone) => ({
     ...zone,
     searchText: normalizeSearchText(zone.name),

@@ -41,6 +41,19 @@ describe('the zone list', () => {
     expect(screen.queryByText('Reef 0')).toBeNull();
   });
 
+  test('names a zone’s organisation for an admin of two', async () => {
+    const organisations = [
+      { id: 'other', name: 'Channel Trust' },
+      { id: ZONE.orgId, name: 'Reef Watch' },
+    ];
+    const server = createInMemoryServer({ role: 'admin', organisations });
+    server.zones.putZone(ZONE);
+
+    await renderApp('/admin/zones', { server });
+
+    expect(await screen.findByText('Reef Watch')).toBeOnTheScreen();
+  });
+
   test('says what to do when it is empty', async () => {
     await renderApp('/admin/zones', { server: createServer() });
 

@@ -13,6 +13,7 @@ import { PullToRefresh } from '@/components/common/PullToRefresh';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
 import { Tag } from '@/components/common/Tag';
+import { TotalsHeader } from '@/components/common/TotalsHeader';
 import { useProjectRecords } from '@/hooks/projects/useProjectRecords';
 import { useProjectsQuery } from '@/hooks/projects/useProjectsQuery';
 import { useProfile } from '@/hooks/useAccount';
@@ -71,7 +72,20 @@ export function ProjectListScreen(): ReactElement {
   );
 
   return (
-    <Screen title="Projects" refreshControl={<PullToRefresh onRefresh={query.refetch} />}>
+    <Screen
+      title="Projects"
+      hasBackdrop
+      refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+    >
+      {query.data && query.data.length > 0 && (
+        <TotalsHeader
+          illustration="turtle"
+          totals={[
+            { count: query.data.length, noun: 'project' },
+            { count: records.length, noun: 'record' },
+          ]}
+        />
+      )}
       {query.data && <OfflineNotice message="Records save on your phone and sync later." />}
       {unlistedRecords.length > 0 && (
         <AppText role="heading" variant="cardTitle">

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
+import { ListHeader } from '@/components/common/ListHeader';
 import { Notice } from '@/components/common/Notice';
 import { OfflineNotice } from '@/components/common/OfflineNotice';
 import { PagedList } from '@/components/common/PagedList';
@@ -16,7 +17,7 @@ import { useProjectRecords } from '@/hooks/projects/useProjectRecords';
 import { useProjectsQuery } from '@/hooks/projects/useProjectsQuery';
 import { formatCount } from '@/lib/formatting';
 import type { ProjectRecord } from '@/lib/project';
-import { colors, sizes, spacing } from '@/theme';
+import { colors, spacing } from '@/theme';
 
 import { OwnRecordCard } from './OwnRecordCard';
 import { ProjectSummary } from './ProjectSummary';
@@ -66,6 +67,7 @@ export function ProjectScreen({ projectId }: { projectId: string }): ReactElemen
   return (
     <Screen
       title="Project"
+      hasBackdrop
       isScrollable={false}
       footer={
         project.active && (
@@ -86,12 +88,12 @@ export function ProjectScreen({ projectId }: { projectId: string }): ReactElemen
         getItemType={(row) => ('recordCount' in row ? 'heading' : 'record')}
         renderItem={renderRow}
         header={
-          <View style={styles.header}>
-            <OfflineNotice message="Records save on your phone and sync later." />
+          <ListHeader>
             <ProjectSummary
               project={project}
               totals={[{ count: records.length, noun: 'record' }]}
             />
+            <OfflineNotice message="Records save on your phone and sync later." />
             {!project.active && (
               <Notice
                 tone="neutral"
@@ -100,7 +102,7 @@ export function ProjectScreen({ projectId }: { projectId: string }): ReactElemen
                 message="It takes no new records. Thank you for yours."
               />
             )}
-          </View>
+          </ListHeader>
         }
         emptyState={
           <EmptyState
@@ -115,12 +117,6 @@ export function ProjectScreen({ projectId }: { projectId: string }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  header: {
-    gap: spacing.sm,
-    paddingHorizontal: sizes.screenMargin,
-    paddingTop: spacing.xxs,
-    paddingBottom: spacing.sm,
-  },
   sectionHeading: {
     flexDirection: 'row',
     alignItems: 'center',

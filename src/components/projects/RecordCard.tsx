@@ -1,3 +1,4 @@
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +7,7 @@ import { Card } from '@/components/common/Card';
 import { PhotoImage } from '@/components/common/PhotoImage';
 import { SpeciesIllustration } from '@/components/common/SpeciesIllustration';
 import { Touchable } from '@/components/common/Touchable';
+import { formatCoordinates, type Coordinates } from '@/lib/coordinates';
 import { formatShortDate, formatTime } from '@/lib/formatting';
 import type { RecordAnswers } from '@/lib/project';
 import { getProjectGroup, summarizeAnswers } from '@/lib/projectLabels';
@@ -14,9 +16,9 @@ import { colors, radii, spacing } from '@/theme';
 const THUMBNAIL_SIZE = 64;
 
 interface RecordCardProps {
-  record: RecordAnswers & { recordedAt: string };
+  record: RecordAnswers & Coordinates & { recordedAt: string };
   projectName: string;
-  /** Shown under the answers. */
+  /** Shown opposite the position. */
   status: ReactNode;
   /** Shown across the bottom of the card. */
   notice?: ReactNode;
@@ -50,11 +52,19 @@ export function RecordCard({
                 {formatTime(recordedAt)}
               </AppText>
             </View>
-            <AppText variant="caption" color={colors.textSecondary} numberOfLines={2}>
+            <AppText variant="caption" numberOfLines={2}>
               {summarizeAnswers(record)}
             </AppText>
-            {status}
           </View>
+        </View>
+        <View style={styles.footer}>
+          <View style={styles.position}>
+            <MapPinIcon size={16} color={colors.textSecondary} />
+            <AppText variant="caption" color={colors.textSecondary} style={styles.coordinates}>
+              {formatCoordinates(record)}
+            </AppText>
+          </View>
+          {status}
         </View>
         {notice}
       </Card>
@@ -63,9 +73,21 @@ export function RecordCard({
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.sm },
+  card: { gap: spacing.xs, padding: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.thumbnail },
   texts: { flex: 1, gap: spacing.xxs },
   date: { flex: 1 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xxs,
+    paddingTop: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  position: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  coordinates: { flexShrink: 1 },
 });

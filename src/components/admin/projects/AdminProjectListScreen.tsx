@@ -6,9 +6,11 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
+import { ListHeader } from '@/components/common/ListHeader';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { Tag } from '@/components/common/Tag';
+import { TotalsHeader } from '@/components/common/TotalsHeader';
 import { ProjectCard } from '@/components/projects/ProjectCard';
 import { useAdminProjects } from '@/hooks/projects/useAdminProjects';
 import { formatCount } from '@/lib/formatting';
@@ -29,9 +31,12 @@ function renderProject(project: AdminProject): ReactElement {
 
 export function AdminProjectListScreen(): ReactElement {
   const query = useAdminProjects();
+  const projects = query.data ?? [];
+  const recordCount = projects.reduce((sum, project) => sum + project.recordCount, 0);
   return (
     <Screen
       title="Manage projects"
+      hasBackdrop
       isScrollable={false}
       footer={
         <Button
@@ -43,7 +48,20 @@ export function AdminProjectListScreen(): ReactElement {
     >
       <PagedList
         query={query}
-        items={query.data ?? []}
+        items={projects}
+        header={
+          projects.length > 0 && (
+            <ListHeader>
+              <TotalsHeader
+                illustration="turtle"
+                totals={[
+                  { count: projects.length, noun: 'project' },
+                  { count: recordCount, noun: 'record' },
+                ]}
+              />
+            </ListHeader>
+          )
+        }
         renderItem={renderProject}
         emptyState={
           <EmptyState

@@ -89,9 +89,6 @@ function ProjectOverview({ project }: { project: AdminProject }): ReactElement {
   const { id, recordCount, memberCount } = project;
   return (
     <>
-      {!project.active && (
-        <Notice tone="neutral" icon={LockSimpleIcon} title="Closed: it takes no new records" />
-      )}
       <ProjectSummary
         project={project}
         totals={[
@@ -99,22 +96,28 @@ function ProjectOverview({ project }: { project: AdminProject }): ReactElement {
           { count: memberCount, noun: 'member' },
         ]}
       />
+      {!project.active && (
+        <Notice tone="neutral" icon={LockSimpleIcon} title="Closed: it takes no new records" />
+      )}
       <ListGroup>
         <ListRow
           title="Records"
           icon={ClipboardTextIcon}
+          tone="info"
           value={formatNumber(recordCount)}
           onPress={() => router.navigate(`/admin/projects/${id}/records`)}
         />
         <ListRow
           title="Members"
           icon={UsersIcon}
+          tone="success"
           value={formatNumber(memberCount)}
           onPress={() => router.navigate(`/admin/projects/${id}/members`)}
         />
         <ListRow
           title="Edit project and form"
           icon={PencilSimpleIcon}
+          tone="seasonal"
           value={formatCount(project.fields.length, 'field')}
           onPress={() => router.navigate(`/admin/projects/${id}/edit`)}
         />
@@ -142,6 +145,7 @@ export function AdminProjectScreen({ projectId }: { projectId: string }): ReactE
   return (
     <Screen
       title="Manage project"
+      hasBackdrop
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}
       footer={query.data && renderFooter(query.data)}
     >

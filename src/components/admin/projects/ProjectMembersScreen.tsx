@@ -1,24 +1,23 @@
 import { UserMinusIcon } from 'phosphor-react-native/src/icons/UserMinus';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { IconButton } from '@/components/common/IconButton';
 import { ListGroup } from '@/components/common/ListGroup';
+import { ListHeader } from '@/components/common/ListHeader';
 import { ListRow } from '@/components/common/ListRow';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { useProjectMembers, useRemoveProjectMember } from '@/hooks/projects/useProjectMembers';
 import { useServices } from '@/hooks/useServices';
-import { formatCount } from '@/lib/formatting';
 import type { ProjectMemberResponse } from '@/services/api/generated';
-import { sizes, spacing, tones } from '@/theme';
+import { tones } from '@/theme';
 
 import { AddMemberForm } from './AddMemberForm';
+import { ProjectTotal } from './ProjectTotal';
 
 interface RemoveMemberDialogProps {
   projectId: string;
@@ -83,20 +82,16 @@ export function ProjectMembersScreen({ projectId }: { projectId: string }): Reac
   }
 
   return (
-    <Screen title="Members" isScrollable={false}>
+    <Screen title="Members" hasBackdrop isScrollable={false}>
       <PagedList
         query={query}
         items={members}
         renderItem={renderMember}
         header={
-          <View style={styles.header}>
+          <ListHeader>
+            <ProjectTotal projectId={projectId} noun="member" />
             <AddMemberForm projectId={projectId} />
-            {members.length > 0 && (
-              <AppText role="heading" variant="cardTitle">
-                {formatCount(members.length, 'member')}
-              </AppText>
-            )}
-          </View>
+          </ListHeader>
         }
         emptyState={
           <EmptyState
@@ -116,12 +111,3 @@ export function ProjectMembersScreen({ projectId }: { projectId: string }): Reac
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    gap: spacing.md,
-    paddingHorizontal: sizes.screenMargin,
-    paddingTop: spacing.xxs,
-    paddingBottom: spacing.sm,
-  },
-});

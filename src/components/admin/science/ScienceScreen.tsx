@@ -1,21 +1,18 @@
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { FigureCard } from '@/components/admin/FigureCard';
-import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
-import { Illustration } from '@/components/common/Illustration';
 import { Notice } from '@/components/common/Notice';
 import { PullToRefresh } from '@/components/common/PullToRefresh';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
+import { TotalsHeader } from '@/components/common/TotalsHeader';
 import { useExportArchive, useScienceSummary } from '@/hooks/science/useScience';
 import { pluralizeNoun } from '@/lib/formatting';
 import type { ScienceSummary } from '@/services/api/generated';
-import { radii, spacing, speciesGroupColors } from '@/theme';
 
 import { ArchiveContents } from './ArchiveContents';
 
@@ -23,17 +20,11 @@ function ArchiveSummary({ summary }: { summary: ScienceSummary }): ReactElement 
   const { occurrenceCount, speciesCount, contributorCount, freeTextEntryCount } = summary;
   return (
     <>
-      <View style={styles.banner}>
-        <View style={styles.texts}>
-          <AppText role="heading" variant="heading">
-            Darwin Core Archive
-          </AppText>
-          <AppText variant="caption">
-            The file that OBIS and GBIF take. It shows nobody’s diary.
-          </AppText>
-        </View>
-        <Illustration name="whale" size={96} />
-      </View>
+      <TotalsHeader
+        illustration="whale"
+        title="Darwin Core Archive"
+        subtitle="The file that OBIS and GBIF take. It shows nobody’s diary."
+      />
       <FigureCard
         figures={[
           { count: occurrenceCount, label: pluralizeNoun(occurrenceCount, 'record') },
@@ -61,6 +52,7 @@ export function ScienceScreen(): ReactElement {
   return (
     <Screen
       title="Data for science"
+      hasBackdrop
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}
       footer={
         query.data && (
@@ -81,15 +73,3 @@ export function ScienceScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    padding: spacing.md,
-    borderRadius: radii.card,
-    backgroundColor: speciesGroupColors.whale,
-  },
-  texts: { flex: 1, gap: spacing.xxs },
-});

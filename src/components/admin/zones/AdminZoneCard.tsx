@@ -9,15 +9,15 @@ import { IconBadge } from '@/components/common/IconBadge';
 import { Tag } from '@/components/common/Tag';
 import { Touchable } from '@/components/common/Touchable';
 import { ZONE_APPEARANCES } from '@/components/zones/zoneAppearance';
+import { useOrganisationName } from '@/hooks/adminZones/useOrganisationName';
 import type { ZoneListItem } from '@/lib/adminZoneList';
 import { formatCount } from '@/lib/formatting';
 import { ZONE_TYPE_LABELS } from '@/lib/zone';
 import { describeSeason } from '@/lib/zoneRules';
 import { colors, radii, spacing } from '@/theme';
 
-function describeContents({ type, rules, speciesLimits }: ZoneListItem): string {
+function describeContents({ rules, speciesLimits }: ZoneListItem): string {
   return [
-    ZONE_TYPE_LABELS[type],
     rules.length > 0 ? formatCount(rules.length, 'rule') : 'No rules yet',
     ...(speciesLimits.length > 0 ? [formatCount(speciesLimits.length, 'limit')] : []),
   ].join(' · ');
@@ -28,26 +28,34 @@ export const AdminZoneCard = memo(function AdminZoneCard({
 }: {
   zone: ZoneListItem;
 }): ReactElement {
+  const organisationName = useOrganisationName(zone.orgId);
+  const appearance = ZONE_APPEARANCES[zone.type];
   return (
     <Touchable onPress={() => router.navigate(`/admin/zones/${zone.id}`)} style={styles.card}>
-      <IconBadge {...ZONE_APPEARANCES[zone.type]} size={44} />
+      <IconBadge {...appearance} size={48} />
       <View style={styles.texts}>
         <AppText variant="cardTitle" numberOfLines={3}>
           {zone.name}
         </AppText>
-        <AppText variant="caption" color={colors.textSecondary}>
-          {describeContents(zone)}
-        </AppText>
+        {organisationName !== undefined && (
+          <AppText variant="caption" color={colors.textSecondary}>
+            {organisationName}
+          </AppText>
+        )}
         {zone.type === 'seasonal' && (
           <AppText variant="caption" color={colors.textSecondary}>
             {describeSeason(zone)}
           </AppText>
         )}
-        {zone.hasSeasonEnded && (
-          <View style={styles.flag}>
+        <View style={styles.tags}>
+          <Tag label={ZONE_TYPE_LABELS[zone.type]} tone={appearance.tone} />
+          {zone.hasSeasonEnded && (
             <Tag label="Season ended" tone="warning" icon={ClockCountdownIcon} />
-          </View>
-        )}
+          )}
+          <AppText variant="caption" color={colors.textSecondary}>
+            {describeContents(zone)}
+          </AppText>
+        </View>
       </View>
       <CaretRightIcon size={16} color={colors.textSecondary} />
     </Touchable>
@@ -59,10 +67,17 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    padding: spacing.md,
+    padding: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
   texts: { flex: 1, gap: 2 },
-  flag: { flexDirection: 'row', marginTop: spacing.xxs },
+  tags: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+    rowGap: spacing.xxs,
+    marginTop: spacing.xxs,
+  },
 });

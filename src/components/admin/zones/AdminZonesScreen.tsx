@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { UploadSimpleIcon } from 'phosphor-react-native/src/icons/UploadSimple';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
 import { ChipRow } from '@/components/common/ChipRow';
 import { EmptyState } from '@/components/common/EmptyState';
+import { ListHeader } from '@/components/common/ListHeader';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { TextField } from '@/components/common/TextField';
@@ -16,7 +16,6 @@ import { MAX_ZONE_NAME_LENGTH } from '@/lib/adminZoneForm';
 import { matchesZoneFilter, searchZones, type ZoneFilter } from '@/lib/adminZoneList';
 import { formatNumber } from '@/lib/formatting';
 import { ZONE_TYPE_LABELS } from '@/lib/zone';
-import { sizes, spacing } from '@/theme';
 
 import { AdminZoneCard } from './AdminZoneCard';
 
@@ -59,6 +58,7 @@ export function AdminZonesScreen(): ReactElement {
   return (
     <Screen
       title="Zones"
+      hasBackdrop
       isScrollable={false}
       footer={
         <Button
@@ -69,7 +69,7 @@ export function AdminZonesScreen(): ReactElement {
       }
     >
       {zones.length > 0 && (
-        <View style={styles.search}>
+        <ListHeader>
           <TextField
             label="Search zones"
             isLabelHidden
@@ -82,7 +82,7 @@ export function AdminZonesScreen(): ReactElement {
             onChangeText={setSearchText}
           />
           <ChipRow>{FILTERS.map(renderFilterChip)}</ChipRow>
-        </View>
+        </ListHeader>
       )}
       <PagedList
         // A new search starts at the top of its results.
@@ -111,12 +111,3 @@ export function AdminZonesScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: {
-    gap: spacing.sm,
-    paddingTop: spacing.xxs,
-    paddingBottom: spacing.sm,
-    paddingHorizontal: sizes.screenMargin,
-  },
-});
