@@ -7,6 +7,8 @@ import type { Photo } from './photo';
 
 export const PROJECT_FIELD_TYPES = ['text', 'number', 'choice', 'photo', 'location'] as const;
 
+const ACCESS_REFUSAL_CODES = ['not_project_member', 'project_closed'];
+
 export const projectFieldSchema = z.object({
   key: z.string(),
   label: z.string(),
@@ -57,6 +59,18 @@ export type RecordAnswers = Pick<ProjectRecord, 'fields' | 'values' | 'photos' |
 
 export function isLocationAnswer(answer: Answer | undefined): answer is Coordinates {
   return typeof answer === 'object';
+}
+
+/** Any record but a rejected one may have reached the server, which would ignore a correction. */
+export function canCorrectRecord({ delivery }: ProjectRecord): boolean {
+  return delivery?.state === 'rejected';
+}
+
+/** Whether the record was rejected for its content, so that a retry cannot succeed. */
+export function needsCorrection(record: ProjectRecord): boolean {
+  return (
+    canCorrectRecord(record) && !ACCESS_REFUSAL_CODES.includes(record.delivery?.refusal?.code ?? '')
+  );
 }
 
 export function findFieldPhoto(answers: RecordAnswers, fieldKey: string): Photo | undefined {

@@ -18,6 +18,7 @@ import {
 
 export const MAX_TEXT_ANSWER_LENGTH = 2000;
 const MAX_NUMBER_MAGNITUDE = 1e15;
+export const MAX_CURRENT_RECORD_AGE_MS = 10 * 60_000;
 
 /** Text, number and choice fields use `text`. */
 const answerInputSchema = z.object({
@@ -95,6 +96,11 @@ export function createRecordDraft(id: string, project: Project, now: Date): Reco
     fields,
     input: { answers, location: null, recordedAt: now.toISOString() },
   };
+}
+
+/** Whether the phone's position at `now` can stand for its position at `recordedAt`. */
+export function isRecordTimeCurrent(recordedAt: string, now: number): boolean {
+  return now - Date.parse(recordedAt) < MAX_CURRENT_RECORD_AGE_MS;
 }
 
 function createPin({ lat, lng }: Coordinates): FormLocation {

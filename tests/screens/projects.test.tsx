@@ -1,4 +1,6 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { MAX_CURRENT_RECORD_AGE_MS } from '@/lib/projectForm';
 
 import { createInMemoryServer } from '../../dev/inMemoryServer';
 import {
@@ -23,9 +25,9 @@ async function typeDepth(text: string) {
   await advanceTime(0);
 }
 
-async function openForm() {
+async function openForm(changes: Partial<StoredProject> = {}) {
   const server = createInMemoryServer();
-  server.projects.putProject(project);
+  server.projects.putProject({ ...project, ...changes });
   const phone = await renderApp(`/projects/${project.id}`, {
     server,
     arrange: ({ location }) => location.setPosition(POSITIONS.noTake),
@@ -109,6 +111,71 @@ test('a failed save is shown, and the input stays', async () => {
   expect(screen.getByLabelText('Depth')).toHaveDisplayValue('12');
 });
 
+test('Save waits for a photo that is being resized', async () => {
+  const { standIns } = await openForm({ fields: [createProjectField({ type: 'photo' })] });
+  standIns.photoPicker.pickPhotos = () => new Promise(() => {});
+
+  await pressButton('Add photo');
+  await pressButton('Choose from library');
+
+  expect(screen.getByRole('button', { name: 'Save record' })).toBeDisabled();
+});
+
+describe('a record’s position', () => {
+  const NEXT_POSITION = { ...POSITIONS.noTake, lat: POSITIONS.noTake.lat + 0.1 };
+
+  async function saveAtNextPosition({ server, standIns }: TestPhone) {
+    act(() => standIns.location.setPosition(NEXT_POSITION));
+    await typeDepth('12');
+    await pressButton('Save record');
+    return [...server.projects.records.values()];
+  }
+
+  /** Dates the record as early as a form that has been open for too long. */
+  async function backdateRecord({ standIns }: TestPhone) {
+    await pressButton(/^Date and time/);
+    const date = new Date(Date.now() - MAX_CURRENT_RECORD_AGE_MS - 60_000);
+    act(() => standIns.datePicker.getProps().onConfirm(date));
+  }
+
+  test('follows the GPS while the record’s time is current', async () => {
+    const phone = await openForm();
+
+    expect(await saveAtNextPosition(phone)).toMatchObject([{ lat: NEXT_POSITION.lat }]);
+  });
+
+  test('stays when the record’s time is no longer current', async () => {
+    const phone = await openForm();
+    await backdateRecord(phone);
+
+    expect(await saveAtNextPosition(phone)).toMatchObject([{ lat: POSITIONS.noTake.lat }]);
+  });
+
+  test('carries a warning in an old draft', async () => {
+    const phone = await openForm();
+    await typeDepth('7');
+    await backdateRecord(phone);
+
+    await restartApp(phone, `/projects/${project.id}/new`);
+
+    expect(await screen.findByText(/^This record is from .* ago$/)).toBeOnTheScreen();
+  });
+
+  test('is required when there is no fix', async () => {
+    const server = createInMemoryServer();
+    server.projects.putProject(project);
+    await renderApp(`/projects/${project.id}/new`, {
+      server,
+      arrange: ({ location }) => location.setPosition(null),
+    });
+    await typeDepth('12');
+
+    await pressButton('Save record');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Place a pin');
+  });
+});
+
 test('a draft survives a kill, even if its field was removed meanwhile', async () => {
   const phone = await openForm();
   await typeDepth('7');
@@ -162,6 +229,31 @@ test('a refused record can be corrected', async () => {
 
   expect(await screen.findByText('synced')).toBeOnTheScreen();
   expect([...server.projects.records.values()]).toMatchObject([{ values: { depth: 13 } }]);
+});
+
+test('a record whose photo is missing offers a correction instead of a retry', async () => {
+  const { account } = await saveRefusedRecord({ active: false });
+  const { collection } = account.projects;
+  const [record] = collection.store.getState();
+  const delivery = { ...record.delivery, refusal: { code: 'photo_missing', field: null } };
+  await act(() => collection.update([record.id], () => ({ ...record, delivery })));
+
+  await pressButton(/Depth 12 m/);
+
+  expect(screen.getByRole('button', { name: 'Correct record' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+});
+
+test('a pending record says how to fix a mistake', async () => {
+  const { standIns } = await openForm();
+  act(() => standIns.network.setConnected(false));
+  await typeDepth('12');
+  await pressButton('Save record');
+
+  await pressButton(/Depth 12 m/);
+
+  expect(screen.getByText(/discard it and add a new one/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Correct record' })).toBeNull();
 });
 
 test('a refused record can be discarded', async () => {

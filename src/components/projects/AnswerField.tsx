@@ -18,10 +18,17 @@ interface AnswerFieldProps {
   input: AnswerInput;
   error?: string;
   onChange: (input: AnswerInput) => void;
+  onPhotoBusyChange?: (isBusy: boolean) => void;
 }
 
 /** The input for one field definition. */
-export function AnswerField({ field, input, error, onChange }: AnswerFieldProps): ReactElement {
+export function AnswerField({
+  field,
+  input,
+  error,
+  onChange,
+  onPhotoBusyChange,
+}: AnswerFieldProps): ReactElement {
   const fieldProps = { label: field.label, isRequired: field.required, error };
   const setText = (text: string): void => onChange({ ...input, text });
 
@@ -63,6 +70,7 @@ export function AnswerField({ field, input, error, onChange }: AnswerFieldProps)
           maxCount={1}
           photos={input.photos}
           onChange={(photos) => onChange({ ...input, photos })}
+          onBusyChange={onPhotoBusyChange}
         />
       );
     case 'location':

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Screen } from '@/components/common/Screen';
 import { useProjectRecord } from '@/hooks/projects/useProjectRecords';
+import { canCorrectRecord } from '@/lib/project';
 import { convertToRecordDraft } from '@/lib/projectForm';
 
 import { RecordFormScreen } from './RecordFormScreen';
@@ -12,7 +13,7 @@ const TITLE = 'Correct record';
 export function CorrectRecordScreen({ recordId }: { recordId: string }): ReactElement {
   // Read once, because saving changes the record's state before the form has closed.
   const [record] = useState(useProjectRecord(recordId));
-  return record?.delivery?.state === 'rejected' ? (
+  return record && canCorrectRecord(record) ? (
     <RecordFormScreen
       title={TITLE}
       draftName={`projectRecord/${recordId}`}

@@ -64,7 +64,7 @@ interface RecordDetailsProps {
   /** Shown opposite the heading of the answers. */
   status?: ReactNode;
   /** The `ListRow` above the time and position. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function RecordDetails({ record, status, children }: RecordDetailsProps): ReactElement {

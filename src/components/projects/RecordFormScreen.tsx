@@ -1,18 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Controller, type FieldErrors } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { DiscardDialog } from '@/components/common/DiscardDialog';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
-import { Field } from '@/components/common/Field';
-import { ListGroup } from '@/components/common/ListGroup';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
-import { DateTimeRow } from '@/components/form/DateTimeRow';
-import { LocationRow } from '@/components/form/LocationRow';
 import { useFieldScroll } from '@/hooks/form/useFieldScroll';
 import { navigateBack } from '@/hooks/navigateBack';
 import { useRecordForm } from '@/hooks/projects/useRecordForm';
@@ -23,6 +19,7 @@ import { convertToRecordContent, type RecordDraft, type RecordInput } from '@/li
 
 import { AnswerField } from './AnswerField';
 import { RecordFormHeading } from './RecordFormHeading';
+import { WhereAndWhenField } from './WhereAndWhenField';
 
 /** No field key has a space, so this name cannot collide with one. */
 const LOCATION_SCROLL_NAME = 'record location';
@@ -46,6 +43,8 @@ export function RecordFormScreen({
   );
   const guard = useDiscardGuard(hasUnsavedInput);
   const { scrollRef, trackFields, scrollToFirstError } = useFieldScroll();
+  const [isPhotoBusyByKey, setIsPhotoBusyByKey] = useState<Record<string, boolean>>({});
+  const isAddingPhoto = Object.values(isPhotoBusyByKey).includes(true);
   const save = useMutation({
     mutationFn: async (input: RecordInput) => {
       await projects.saveRecord(convertToRecordContent({ ...draft, input }));
@@ -79,7 +78,9 @@ export function RecordFormScreen({
           <ErrorNotice error={save.error} />
           <Button
             label="Save record"
-            isBusy={form.formState.isSubmitting || save.isPending || save.isSuccess}
+            isBusy={
+              isAddingPhoto || form.formState.isSubmitting || save.isPending || save.isSuccess
+            }
             onPress={form.handleSubmit(saveRecord, showErrors)}
           />
         </>
@@ -93,41 +94,28 @@ export function RecordFormScreen({
           message="Your unsaved record is back."
         />
       )}
+      <View onLayout={trackFields(LOCATION_SCROLL_NAME)}>
+        <WhereAndWhenField control={form.control} />
+      </View>
       {draft.fields.map((field) => (
         <View key={field.key} onLayout={trackFields(field.key)}>
           <Controller
             control={form.control}
             name={`answers.${field.key}`}
             render={({ field: { value, onChange }, fieldState: { error } }) => (
-              <AnswerField field={field} input={value} error={error?.message} onChange={onChange} />
+              <AnswerField
+                field={field}
+                input={value}
+                error={error?.message}
+                onChange={onChange}
+                onPhotoBusyChange={(isBusy) =>
+                  setIsPhotoBusyByKey((current) => ({ ...current, [field.key]: isBusy }))
+                }
+              />
             )}
           />
         </View>
       ))}
-      <View onLayout={trackFields(LOCATION_SCROLL_NAME)}>
-        <Field label="Where and when" isRequired>
-          <ListGroup variant="outlined">
-            <Controller
-              control={form.control}
-              name="location"
-              render={({ field: { value, onChange }, fieldState: { error } }) => (
-                <LocationRow value={value} error={error?.message} onChange={onChange} />
-              )}
-            />
-            <Controller
-              control={form.control}
-              name="recordedAt"
-              render={({ field: { value, onChange } }) => (
-                <DateTimeRow
-                  value={new Date(value)}
-                  getRange={(now) => ({ maximumDate: now })}
-                  onChange={(date) => onChange(date.toISOString())}
-                />
-              )}
-            />
-          </ListGroup>
-        </Field>
-      </View>
       <DiscardDialog guard={guard} onDiscard={deleteDraft} />
     </Screen>
   );

@@ -3,76 +3,26 @@ import { router } from 'expo-router';
 import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
-import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
+import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { ConfirmDialog } from '@/components/common/ConfirmDialog';
-import { ErrorNotice } from '@/components/common/ErrorNotice';
-import { ListGroup } from '@/components/common/ListGroup';
-import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
-import { SpeciesIllustration } from '@/components/common/SpeciesIllustration';
 import { SyncBadge } from '@/components/common/SyncBadge';
-import { navigateBack } from '@/hooks/navigateBack';
+import { TotalsHeader } from '@/components/common/TotalsHeader';
 import { useProjectRecord } from '@/hooks/projects/useProjectRecords';
 import { useAccount } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
 import { useSyncState } from '@/hooks/useSyncState';
-import type { ProjectRecord } from '@/lib/project';
+import { needsCorrection, type ProjectRecord } from '@/lib/project';
 import { describeRecordProblem, getProjectGroup } from '@/lib/projectLabels';
+import { colors } from '@/theme';
 
 import { RecordDetails } from './RecordDetails';
 import { UnavailableState } from './UnavailableState';
-
-function UnsentRecordActions({ record }: { record: ProjectRecord }): ReactElement {
-  const { projects } = useAccount();
-  const { toasts } = useServices();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const discard = useMutation({
-    mutationFn: () => projects.discardRecord(record.id),
-    onSuccess: () => {
-      toasts.showSuccess('Record discarded');
-      navigateBack();
-    },
-  });
-  return (
-    <>
-      <ListGroup>
-        {/* Any other record may have reached the server, which would ignore a correction. */}
-        {record.delivery?.state === 'rejected' && (
-          <ListRow
-            title="Correct record"
-            icon={PencilSimpleIcon}
-            onPress={() => router.navigate(`/projects/records/${record.id}/edit`)}
-          />
-        )}
-        <ListRow
-          title="Discard record"
-          icon={TrashIcon}
-          tone="danger"
-          onPress={() => setIsConfirming(true)}
-        />
-      </ListGroup>
-      {isConfirming && (
-        <ConfirmDialog
-          title="Discard this record?"
-          message="It hasn’t synced, so it will be gone for good."
-          confirmLabel="Discard"
-          cancelLabel="Keep it"
-          isDestructive
-          isBusy={discard.isPending}
-          onConfirm={() => discard.mutate()}
-          onCancel={() => setIsConfirming(false)}
-        >
-          <ErrorNotice error={discard.error} />
-        </ConfirmDialog>
-      )}
-    </>
-  );
-}
+import { UnsentRecordActions } from './UnsentRecordActions';
 
 function OwnRecordScreen({ record }: { record: ProjectRecord }): ReactElement {
   const { outbox } = useAccount();
@@ -84,20 +34,29 @@ function OwnRecordScreen({ record }: { record: ProjectRecord }): ReactElement {
     onError: (error) => toasts.showError(error),
   });
 
+  const openCorrection = (): void => router.navigate(`/projects/records/${record.id}/edit`);
+
+  function renderFooter(): ReactElement | null {
+    if (needsCorrection(record)) {
+      return <Button label="Correct record" icon={PencilSimpleIcon} onPress={openCorrection} />;
+    }
+    return problem !== null || retry.isPending ? (
+      <Button
+        label="Try again"
+        icon={ArrowClockwiseIcon}
+        isBusy={retry.isPending}
+        onPress={() => retry.mutate()}
+      />
+    ) : null;
+  }
+
   return (
-    <Screen
-      title="Record"
-      footer={
-        (problem !== null || retry.isPending) && (
-          <Button
-            label="Try again"
-            icon={ArrowClockwiseIcon}
-            isBusy={retry.isPending}
-            onPress={() => retry.mutate()}
-          />
-        )
-      }
-    >
+    <Screen title="Record" hasBackdrop footer={renderFooter()}>
+      <TotalsHeader
+        illustration={getProjectGroup(record.projectName)}
+        title={record.projectName}
+        subtitle="Recorded by you"
+      />
       {problem !== null && (
         <Notice
           tone="danger"
@@ -113,13 +72,16 @@ function OwnRecordScreen({ record }: { record: ProjectRecord }): ReactElement {
           message="Saved on your phone. It syncs by itself when you have signal."
         />
       )}
-      <RecordDetails record={record} status={<SyncBadge state={syncState} />}>
-        <ListRow
-          title={record.projectName}
-          leading={<SpeciesIllustration group={getProjectGroup(record.projectName)} size={36} />}
-        />
-      </RecordDetails>
-      {record.delivery && syncState !== 'syncing' && <UnsentRecordActions record={record} />}
+      <RecordDetails record={record} status={<SyncBadge state={syncState} />} />
+      {syncState === 'synced' && (
+        <AppText variant="caption" color={colors.textSecondary} align="center">
+          The research team has this record, so it can’t be changed. Tell them if something is
+          wrong.
+        </AppText>
+      )}
+      {record.delivery && syncState !== 'syncing' && (
+        <UnsentRecordActions record={record} onCorrect={openCorrection} />
+      )}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { useLocationFill } from '@/hooks/form/useLocationFill';
 import {
   createRecordInputSchema,
   hasUserChanges,
+  isRecordTimeCurrent,
   listInputPhotos,
   recordDraftSchema,
   type RecordDraft,
@@ -40,9 +41,11 @@ export function useRecordForm(draftName: string, initialDraft: RecordDraft): Rec
     setHasUnsavedInput(true);
   }
 
-  useLocationFill(input.location, (location) =>
-    form.setValue('location', location, { shouldValidate: form.formState.isSubmitted }),
-  );
+  useLocationFill(input.location, (location) => {
+    if (isRecordTimeCurrent(input.recordedAt, Date.now())) {
+      form.setValue('location', location, { shouldValidate: form.formState.isSubmitted });
+    }
+  });
   useEffect(() => {
     if (hasUnsavedInput) {
       void saveDraft({ ...draft, input }, listInputPhotos(input));
