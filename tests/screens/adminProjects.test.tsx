@@ -54,6 +54,37 @@ test('renaming and reordering a field keeps its key', async () => {
   ]);
 });
 
+test('the editor starts from another admin’s latest fields', async () => {
+  const { server } = await openProject();
+  await screen.findByText('Edit project and form');
+  const fields = [createProjectField({ key: 'swell', label: 'Swell' })];
+  server.projects.putProject({ ...project, fields, fieldsVersion: 2 });
+
+  await pressButton(/^Edit project/);
+
+  expect(await screen.findByRole('button', { name: 'Edit Swell' })).toBeOnTheScreen();
+});
+
+test('an admin of two organisations creates a project for the chosen one', async () => {
+  const organisations = [
+    { id: 'first', name: 'Channel Trust' },
+    { id: 'second', name: 'Reef Watch' },
+  ];
+  const server = createInMemoryServer({ role: 'admin', organisations });
+  await renderApp('/admin/projects/new', { server });
+  await typeText('Project name', 'Seal Count');
+  await pressButton('Add field');
+  await pressButton(/A count or a measurement/);
+  await typeText('Label', 'Adults');
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Reef Watch' }));
+  await pressButton('Create project');
+
+  expect(server.listRequests('POST /admin/projects')).toMatchObject([
+    { body: { orgId: 'second' } },
+  ]);
+});
+
 test('saving opens a closed field that has an error', async () => {
   await openProject('/edit');
   await pressButton('Add field');

@@ -31,6 +31,16 @@ export function useAdminProject(id: string): UseQueryResult<AdminProject> {
   });
 }
 
+/** Never cached: an edit replaces all fields, so a stale copy would undo another admin's change. */
+export function useEditableProject(id: string): UseQueryResult<AdminProject> {
+  const { client } = useAccount();
+  return useQuery({
+    queryKey: ['admin', 'editableProject', id],
+    queryFn: () => fetchAdminProject(client, id),
+    gcTime: 0,
+  });
+}
+
 /** The admin may be a member too, so a change also refreshes their own projects. */
 export function useRefreshAdminProjects(): () => Promise<void> {
   const { projects, queryClient } = useAccount();

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { QueryContent } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
-import { useAdminProject } from '@/hooks/projects/useAdminProjects';
+import { useEditableProject } from '@/hooks/projects/useAdminProjects';
 
 import { ProjectEditor } from './ProjectEditor';
 
 export function EditProjectScreen({ projectId }: { projectId: string }): ReactElement {
-  const query = useAdminProject(projectId);
+  const query = useEditableProject(projectId);
   return query.data ? (
     <ProjectEditor project={query.data} />
   ) : (
