@@ -1,5 +1,6 @@
 import type { AxiosProgressEvent, InternalAxiosRequestConfig } from 'axios';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { BackHandler } from 'react-native';
 
 import { MAX_FILE_BYTES } from '@/lib/adminZoneImport';
 
@@ -7,7 +8,7 @@ import { createInMemoryServer, type InMemoryServer } from '../../dev/inMemorySer
 import { createImportedZone, createInspection } from '../../dev/inMemoryServer/adminZones';
 import { HttpError } from '../../dev/inMemoryServer/routes';
 import { pressButton } from '../support/pressButton';
-import { renderApp } from '../support/renderApp';
+import { advanceTime, renderApp } from '../support/renderApp';
 
 let server: InMemoryServer;
 
@@ -33,6 +34,21 @@ function listImportBodies() {
   return server.requests
     .filter(({ route }) => route === 'POST /admin/zones/import')
     .map(({ body }) => body);
+}
+
+/** Call before rendering. The result collects the request of each upload. */
+function recordUploads() {
+  const uploads: InternalAxiosRequestConfig[] = [];
+  const { httpAdapter } = server;
+  server.httpAdapter = (config) => {
+    uploads.push(...(config.onUploadProgress ? [config] : []));
+    return httpAdapter(config);
+  };
+  return uploads;
+}
+
+function reportProgress(upload: InternalAxiosRequestConfig | undefined, progress: number) {
+  act(() => upload?.onUploadProgress?.({ progress } as AxiosProgressEvent));
 }
 
 test('a file over 50 MB is refused before any upload', async () => {
@@ -61,20 +77,76 @@ test.each([
 });
 
 test('progress shows the upload percentage, and then processing', async () => {
-  let request: InternalAxiosRequestConfig | undefined;
-  const { httpAdapter } = server;
-  server.httpAdapter = (config) => {
-    request = config.onUploadProgress ? config : request;
-    return httpAdapter(config);
-  };
+  const uploads = recordUploads();
   server.holdReplies('POST /admin/zones/import');
   await pickFile();
 
-  act(() => request?.onUploadProgress?.({ progress: 0.42 } as AxiosProgressEvent));
+  reportProgress(uploads[0], 0.42);
   expect(screen.getByText('Uploading 42%')).toBeOnTheScreen();
 
-  act(() => request?.onUploadProgress?.({ progress: 1 } as AxiosProgressEvent));
+  reportProgress(uploads[0], 1);
   expect(screen.getByText('Reading the file…')).toBeOnTheScreen();
+});
+
+test('a cancelled upload returns to its step without an error', async () => {
+  await pickFile();
+  await pressButton('Next');
+  const releaseReplies = server.holdReplies('POST /admin/zones/import');
+  await pressButton('Preview');
+
+  await pressButton('Cancel');
+  releaseReplies();
+  await advanceTime(0);
+
+  expect(screen.getByText('Match the types')).toBeOnTheScreen();
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('an import cannot be cancelled once the server has the whole file', async () => {
+  const uploads = recordUploads();
+  await previewFile();
+  server.holdReplies('POST /admin/zones/import');
+  await pressButton('Import 1 zone');
+
+  reportProgress(uploads.at(-1), 1);
+
+  expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
+});
+
+test('leaving the screen aborts the upload for an inspection', async () => {
+  const uploads = recordUploads();
+  server.holdReplies('POST /admin/zones/import');
+  await pickFile();
+
+  await pressButton('Close');
+
+  expect(uploads[0]?.signal?.aborted).toBe(true);
+});
+
+test('the hardware back button goes back one step', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await previewFile();
+  const newestListener = addListener.mock.lastCall?.[1];
+
+  act(() => void newestListener?.());
+
+  expect(screen.getByText('Match the types')).toBeOnTheScreen();
+});
+
+test('an admin of two organisations previews the import for the chosen one', async () => {
+  const organisations = [
+    { id: 'first', name: 'Channel Trust' },
+    { id: 'second', name: 'Reef Watch' },
+  ];
+  server = createInMemoryServer({ role: 'admin', organisations });
+  await pickFile();
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Reef Watch' }));
+  await pressButton('Next');
+  await pressButton('Preview');
+
+  expect(listImportBodies()).toMatchObject([{ orgId: 'second' }]);
+  expect(screen.getByText('Zones of Reef Watch')).toBeOnTheScreen();
 });
 
 test('the suggested name property is shown with its values', async () => {

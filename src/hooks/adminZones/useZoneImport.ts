@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { isCancel } from 'axios';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useAccount, useProfile } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
@@ -36,12 +37,15 @@ export interface ImportTransfer {
   fileName: string;
   /** From 0 to 1. At 1 the server is processing the file. */
   uploadedShare: number;
+  controller: AbortController;
 }
 
 export interface ZoneImport {
   state: ImportState;
   /** Set while a request with the file is in flight. */
   transfer: ImportTransfer | null;
+  /** `undefined` without a transfer, and once the server has the whole file of an import. */
+  cancelTransfer: (() => void) | undefined;
   error: unknown;
   setState(state: ImportState): void;
   updateChoices(changes: Partial<ImportChoices>): void;
@@ -61,6 +65,14 @@ export function useZoneImport(): ZoneImport {
   const [error, setError] = useState<unknown>(null);
   const isRunning = useRef(false);
 
+  // Only an import has an effect without this screen.
+  const abortUnneededTransfer = useEffectEvent(() => {
+    if (transfer?.purpose !== 'import') {
+      transfer?.controller.abort();
+    }
+  });
+  useEffect(() => () => abortUnneededTransfer(), []);
+
   async function runStep(getNextState: () => Promise<ImportState>): Promise<void> {
     if (isRunning.current) {
       return;
@@ -70,8 +82,10 @@ export function useZoneImport(): ZoneImport {
     try {
       setState(await getNextState());
     } catch (stepError) {
-      adapters.system.playHaptic('warning');
-      setError(stepError);
+      if (!isCancel(stepError)) {
+        adapters.system.playHaptic('warning');
+        setError(stepError);
+      }
     } finally {
       isRunning.current = false;
       setTransfer(null);
@@ -82,9 +96,11 @@ export function useZoneImport(): ZoneImport {
     { name, uploadPart }: PickedDocument,
     purpose: ImportTransfer['purpose'],
   ): ZoneFileUpload {
-    setTransfer({ purpose, fileName: name, uploadedShare: 0 });
+    const controller = new AbortController();
+    setTransfer({ purpose, fileName: name, uploadedShare: 0, controller });
     return {
       part: uploadPart,
+      signal: controller.signal,
       // axios throttles progress events, so the last one can follow the response.
       onProgress: (uploadedShare) =>
         setTransfer((current) => current && { ...current, uploadedShare }),
@@ -117,15 +133,18 @@ export function useZoneImport(): ZoneImport {
 
   async function requestImport(draft: ImportDraft, replaceChanged: boolean): Promise<ImportState> {
     const parameters = { ...createImportParameters(draft.choices), replaceChanged };
-    const result = await sendZoneImport(client, startUpload(draft.file, 'import'), parameters);
-    refreshZones();
+    const upload = startUpload(draft.file, 'import');
+    // An import whose reply is lost or cancelled may have been stored too.
+    const result = await sendZoneImport(client, upload, parameters).finally(refreshZones);
     adapters.system.playHaptic('success');
     return { step: 'result', result, hasReplacedBoundaries: replaceChanged };
   }
 
+  const isCancellable = transfer && (transfer.purpose !== 'import' || transfer.uploadedShare < 1);
   return {
     state,
     transfer,
+    cancelTransfer: isCancellable ? () => transfer.controller.abort() : undefined,
     error,
     setState: (nextState) => {
       setError(null);

@@ -23,17 +23,20 @@ const ZONE_FILE_TIMEOUT_MS = 10 * 60_000;
 
 export interface ZoneFileUpload {
   part: UploadPart;
+  signal: AbortSignal;
   /** Called with the share of the file that has been sent, from 0 to 1. */
   onProgress: (share: number) => void;
 }
 
-function createUploadOptions({
-  onProgress,
-}: ZoneFileUpload): Pick<AxiosRequestConfig, 'timeout' | 'onUploadProgress'> & {
+function createUploadOptions({ signal, onProgress }: ZoneFileUpload): Pick<
+  AxiosRequestConfig,
+  'signal' | 'timeout' | 'onUploadProgress'
+> & {
   bodySerializer: typeof serializeMultipart;
 } {
   return {
     bodySerializer: serializeMultipart,
+    signal,
     timeout: ZONE_FILE_TIMEOUT_MS,
     onUploadProgress: ({ progress = 0 }) => onProgress(progress),
   };

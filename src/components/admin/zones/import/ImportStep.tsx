@@ -6,6 +6,7 @@ import { Button, type ButtonProps } from '@/components/common/Button';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { Screen } from '@/components/common/Screen';
 import type { ZoneImport } from '@/hooks/adminZones/useZoneImport';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { FILE_ERROR_MESSAGES } from '@/lib/adminZoneImportMessages';
 import { colors, radii, spacing } from '@/theme';
 
@@ -29,7 +30,7 @@ interface ImportStepProps {
 
 /** The frame of each step. While the file is in transfer, the progress replaces the step. */
 export function ImportStep({
-  flow: { state, transfer, error },
+  flow: { state, transfer, cancelTransfer, error },
   title,
   message,
   action,
@@ -37,6 +38,10 @@ export function ImportStep({
   children,
 }: ImportStepProps): ReactElement {
   const stepIndex = STEPS.findIndex(({ step }) => step === state.step);
+  useHardwareBack(transfer ? cancelTransfer : onPreviousStep);
+  const transferFooter = cancelTransfer && (
+    <Button label="Cancel" variant="secondary" onPress={cancelTransfer} />
+  );
   const footer = (
     <>
       <ErrorNotice error={error} messagesByCode={FILE_ERROR_MESSAGES} />
@@ -54,7 +59,7 @@ export function ImportStep({
     </>
   );
   return (
-    <Screen title="Import zones" backKind="close" footer={transfer ? null : footer}>
+    <Screen title="Import zones" backKind="close" footer={transfer ? transferFooter : footer}>
       <View
         accessible
         role="img"

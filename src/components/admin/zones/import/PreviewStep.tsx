@@ -1,3 +1,4 @@
+import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { SwapIcon } from 'phosphor-react-native/src/icons/Swap';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -6,8 +7,10 @@ import { StyleSheet, View } from 'react-native';
 import { FigureCard } from '@/components/admin/FigureCard';
 import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { Notice } from '@/components/common/Notice';
 import { Tag } from '@/components/common/Tag';
 import { ZONE_APPEARANCES } from '@/components/zones/zoneAppearance';
+import { useOrganisationName } from '@/hooks/adminZones/useOrganisationName';
 import type { ImportDraft, ZoneImport } from '@/hooks/adminZones/useZoneImport';
 import { countZonesByStatus, getOutlineBounds } from '@/lib/adminZoneImport';
 import { formatCount, formatNumber } from '@/lib/formatting';
@@ -61,6 +64,7 @@ export function PreviewStep({
   const [isAsking, setIsAsking] = useState(false);
   const mapZones = useMemo(() => zones.map(convertToMapZone), [zones]);
   const bounds = useMemo(() => getOutlineBounds(zones), [zones]);
+  const organisationName = useOrganisationName(draft.choices.orgId);
   const counts = countZonesByStatus(zones);
   const importCount = counts.new + counts.changed;
 
@@ -85,6 +89,9 @@ export function PreviewStep({
       onPreviousStep={() => flow.setState({ step: 'types', draft })}
       action={importCount > 0 ? importAction : restartAction}
     >
+      {organisationName !== undefined && (
+        <Notice tone="info" icon={BuildingsIcon} title={`Zones of ${organisationName}`} />
+      )}
       <ZoneMapPreview title={draft.file.name} zones={mapZones} bounds={bounds} height={220} />
       <FigureCard
         figures={[
