@@ -61,6 +61,25 @@ test('sign-out revokes the token', async ({ page, signIn }) => {
   await expect.poll(async () => (await api.get('/me')).status()).toBe(401);
 });
 
+test('a sign-out without signal revokes the token when signal returns', async ({
+  page,
+  phone,
+  signIn,
+}) => {
+  const { api } = await signIn('fresh', { url: '/profile' });
+  await phone.setOffline(true);
+  await tapButton(page, 'Sign out');
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('button', { name: 'Get started' })).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Get started' })).toBeVisible();
+  expect((await api.get('/me')).status()).toBe(200);
+
+  await phone.setOffline(false);
+
+  await expect.poll(async () => (await api.get('/me')).status()).toBe(401);
+});
+
 test('acceptance check 12: deletion signs out, and the worker erases the account', async ({
   page,
   getAccount,

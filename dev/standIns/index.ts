@@ -28,6 +28,7 @@ export interface StandIns extends Adapters {
   network: NetworkStandIn;
   storage: StorageStandIn;
   tokenStore: TokenStoreStandIn;
+  revocationTokenStore: TokenStoreStandIn;
   location: LocationStandIn;
   notifier: NotifierStandIn;
   photoPicker: PhotoPickerStandIn;
@@ -61,6 +62,7 @@ export function createStandIns({
     connectSocket: socket.connect,
     storage: createStorageStandIn(),
     tokenStore: createTokenStoreStandIn(),
+    revocationTokenStore: createTokenStoreStandIn(),
     location: createLocationStandIn(),
     notifier: createNotifierStandIn(),
     photoPicker: createPhotoPickerStandIn(files.temporaryFiles),

@@ -18,7 +18,7 @@ export function createAppServices(adapters: Adapters): AppServices {
     session,
     stop: async () => {
       phone.connectivity.stop();
-      await session.store.getState().account?.close();
+      await session.stop();
     },
   };
 }

@@ -2,8 +2,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { hasErrorCode, isUnreachable } from '@/lib/errors';
 import { requestAccountDeletion } from '@/services/api/account';
-import { revokeSession } from '@/services/api/auth';
-import { createApiClient } from '@/services/api/client';
 import type { SessionResponse } from '@/services/api/generated';
 import { createSerialQueue } from '@/services/storage/serialQueue';
 import { SESSION_KEY, storedSessionSchema } from '@/services/storage/storedSession';
@@ -13,6 +11,7 @@ import { deleteAllLocalData, deleteSyncedLocalData, prepareLocalData } from './a
 import { openAccount, type Account } from './account/openAccount';
 import { createCodeRequestStore, type CodeRequestStore } from './codeRequest';
 import type { PhoneServices } from './phoneServices';
+import { createRevocations } from './revocations';
 
 export interface SessionState {
   /** `unreadable` means that storage failed; nothing is written until `restore` succeeds. */
@@ -33,6 +32,8 @@ export interface Session {
   signOut(): Promise<void>;
   /** Asks the server to delete the open account, then wipes all that the phone has of it. */
   deleteAccount(): Promise<void>;
+  /** Stops timers and subscriptions, and leaves what is stored. */
+  stop(): Promise<void>;
 }
 
 export function createSession(phone: PhoneServices): Session {
@@ -49,15 +50,20 @@ export function createSession(phone: PhoneServices): Session {
     defaultValue: { userId: null, pendingWipes: [] },
   });
   const codeRequest = createCodeRequestStore(phone);
+  const revocations = createRevocations(phone);
   const enqueue = createSerialQueue();
 
   /** A wipe that fails stays pending for the next start, and locks nobody out meanwhile. */
   async function runPendingWipes(): Promise<void> {
     for (const wipe of storedSession.store.getState().pendingWipes) {
       const deleteLocalData = wipe.keepsUnsentWork ? deleteSyncedLocalData : deleteAllLocalData;
+      // Deletion has already revoked every token of the account.
+      const removeToken = wipe.keepsUnsentWork
+        ? revocations.queueSessionToken
+        : adapters.tokenStore.deleteToken;
       const isSignedOut = storedSession.store.getState().userId === null;
       const results = await Promise.allSettled([
-        isSignedOut && adapters.tokenStore.deleteToken(),
+        isSignedOut && removeToken(),
         deleteLocalData(adapters, wipe.userId),
         adapters.files.deleteSharedFiles(),
       ]);
@@ -80,21 +86,6 @@ export function createSession(phone: PhoneServices): Session {
     await account.close();
     await runPendingWipes();
     await codeRequest.clear();
-  }
-
-  async function signOutAccount(account: Account): Promise<void> {
-    const token = await account.credentials.getToken().catch(() => null);
-    await closeAccount(account, 'signedOut');
-    if (token !== null) {
-      // Without signal the revocation fails; the token has left the phone and expires unused.
-      const client = createApiClient({
-        apiUrl: adapters.apiUrl,
-        httpAdapter: adapters.httpAdapter,
-        getToken: async () => token,
-        onSettled: phone.connectivity.recordRequestOutcome,
-      });
-      void revokeSession(client).catch(() => undefined);
-    }
   }
 
   function removeDeletedAccount(userId: string): Promise<void> {
@@ -132,7 +123,7 @@ export function createSession(phone: PhoneServices): Session {
       return;
     }
     if (account) {
-      await signOutAccount(account);
+      await closeAccount(account, 'signedOut');
     }
     await prepareLocalData(adapters, user);
     await adapters.tokenStore.writeToken(token);
@@ -167,6 +158,7 @@ export function createSession(phone: PhoneServices): Session {
         if (store.getState().status !== 'ready') {
           await Promise.all([storedSession.load(), codeRequest.load(), phone.loadStoredData()]);
           await runPendingWipes();
+          void revocations.revokeQueuedTokens();
           await openStoredAccount();
         }
       }).catch(markUnreadable),
@@ -179,7 +171,7 @@ export function createSession(phone: PhoneServices): Session {
       enqueue(async () => {
         const { account } = store.getState();
         if (account) {
-          await signOutAccount(account);
+          await closeAccount(account, 'signedOut');
         }
       }),
     deleteAccount: async () => {
@@ -187,6 +179,10 @@ export function createSession(phone: PhoneServices): Session {
       if (account) {
         await deleteAccount(account);
       }
+    },
+    stop: async () => {
+      revocations.stop();
+      await store.getState().account?.close();
     },
   };
 }

@@ -8,7 +8,7 @@ import { notifier } from './notifier';
 import { documentPicker, photoPicker } from './pickers';
 import { PreviewDatePicker } from './PreviewDatePicker';
 import { PreviewMapView } from './PreviewMapView';
-import { storage, tokenStore } from './storage';
+import { createTokenStore, storage } from './storage';
 import { system } from './system';
 
 export const adapters: Adapters = {
@@ -17,7 +17,8 @@ export const adapters: Adapters = {
   connectSocket,
   network,
   storage,
-  tokenStore,
+  tokenStore: createTokenStore('token'),
+  revocationTokenStore: createTokenStore('revocationTokens'),
   location,
   notifier,
   photoPicker,

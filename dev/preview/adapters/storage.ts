@@ -2,7 +2,6 @@ import { clear, createStore, del, delMany, get, getMany, keys, set } from 'idb-k
 
 import type { KeyValueStorage, TokenStore } from '@/services/device/storage';
 
-const TOKEN_KEY = 'token';
 const valueDatabase = createStore('shoalbook-values', 'values');
 const secretDatabase = createStore('shoalbook-secrets', 'secrets');
 export const photoDatabase = createStore('shoalbook-photos', 'photos');
@@ -18,11 +17,13 @@ export const storage: KeyValueStorage = {
   multiRemove: (removedKeys) => delMany([...removedKeys], valueDatabase),
 };
 
-export const tokenStore: TokenStore = {
-  readToken: async () => (await get<string>(TOKEN_KEY, secretDatabase)) ?? null,
-  writeToken: (token) => set(TOKEN_KEY, token, secretDatabase),
-  deleteToken: () => del(TOKEN_KEY, secretDatabase),
-};
+export function createTokenStore(tokenKey: string): TokenStore {
+  return {
+    readToken: async () => (await get<string>(tokenKey, secretDatabase)) ?? null,
+    writeToken: (token) => set(tokenKey, token, secretDatabase),
+    deleteToken: () => del(tokenKey, secretDatabase),
+  };
+}
 
 export async function erasePhone(): Promise<void> {
   await Promise.all([valueDatabase, secretDatabase, photoDatabase].map((store) => clear(store)));

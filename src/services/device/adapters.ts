@@ -17,6 +17,8 @@ export interface Adapters {
   network: NetworkMonitor;
   storage: KeyValueStorage;
   tokenStore: TokenStore;
+  /** Holds the tokens of signed-out accounts until the server has revoked them. */
+  revocationTokenStore: TokenStore;
   location: LocationProvider;
   notifier: Notifier;
   photoPicker: PhotoPicker;

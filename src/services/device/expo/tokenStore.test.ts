@@ -13,11 +13,14 @@ let tokenStore;
 
 beforeEach(() => {
   const values = new Map();
-  tokenStore = createTokenStore({
-    getItem: async (key) => values.get(key) ?? null,
-    setItem: async (key, value) => values.set(key, value),
-    multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
-  });
+  tokenStore = createTokenStore(
+    {
+      getItem: async (key) => values.get(key) ?? null,
+      setItem: async (key, value) => values.set(key, value),
+      multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
+    },
+    'session-token',
+  );
 });
 
 test('a token is stored so that it is readable while the phone is locked', async () => {
