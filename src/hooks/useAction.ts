@@ -24,7 +24,11 @@ export function useAction<Parameters extends unknown[]>(
     isStarted.current = true;
     setIsRunning(true);
     setError(null);
-    await operation(...parameters).catch(setError);
+    try {
+      await operation(...parameters);
+    } catch (operationError) {
+      setError(operationError);
+    }
     isStarted.current = false;
     setIsRunning(false);
   }

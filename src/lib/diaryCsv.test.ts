@@ -19,23 +19,23 @@ function createEntry(overrides: Partial<Entry> = {}): Entry {
   return { ...createEntryContent(), deleted: false, updatedAt: '', delivery: null, ...overrides };
 }
 
-function createCsv(entries: Entry[]): string {
+function createCsv(entries: Entry[]): Promise<string> {
   return createDiaryCsv(entries, new Map([[TUNA.id, TUNA]]), new Map([['zone-1', 'Scorpion']]));
 }
 
-function exportRows(entries: Entry[]): Record<string, string>[] {
+async function exportRows(entries: Entry[]): Promise<Record<string, string>[]> {
   const options = { header: true, skipEmptyLines: true, delimiter: ',', newline: '\r\n' } as const;
-  return parse<Record<string, string>>(createCsv(entries), options).data;
+  return parse<Record<string, string>>(await createCsv(entries), options).data;
 }
 
-test('the file starts with a byte order mark, for Excel', () => {
-  expect(createCsv([])).toMatch(/^\ufeffDate,/);
+test('the file starts with a byte order mark, for Excel', async () => {
+  expect(await createCsv([])).toMatch(/^\ufeffDate,/);
 });
 
-test('a row has names, and numbers under headers with units', () => {
+test('a row has names, and numbers under headers with units', async () => {
   const entry = createEntry({ speciesId: TUNA.id, lengthCm: 30.5, weightKg: 0, zoneId: 'zone-1' });
 
-  expect(exportRows([entry])).toMatchObject([
+  expect(await exportRows([entry])).toMatchObject([
     {
       Species: 'ʻahi',
       'Scientific name': 'Thunnus albacares',
@@ -46,48 +46,58 @@ test('a row has names, and numbers under headers with units', () => {
   ]);
 });
 
-test('an unsynced entry with a free-text species is included', () => {
+test('an unsynced entry with a free-text species is included', async () => {
   const entry = createEntry({ speciesId: null, speciesText: 'Mérou', delivery: NEW_DELIVERY });
 
-  expect(exportRows([entry])).toMatchObject([{ Species: 'Mérou', Synced: 'no' }]);
+  expect(await exportRows([entry])).toMatchObject([{ Species: 'Mérou', Synced: 'no' }]);
 });
 
 test.each([
   [720, '2027-03-01T06:00:00+12:00'],
   [-210, '2027-02-28T14:30:00-03:30'],
   [0, '2027-02-28T18:00:00+00:00'],
-])('an offset of %i minutes gives the local time %s', (utcOffsetMinutes, expectedTime) => {
+])('an offset of %i minutes gives the local time %s', async (utcOffsetMinutes, expectedTime) => {
   const entry = createEntry({ observedAt: '2027-02-28T18:00:00.000Z', utcOffsetMinutes });
 
-  expect(exportRows([entry])[0]?.['Local time']).toBe(expectedTime);
+  expect((await exportRows([entry]))[0]?.['Local time']).toBe(expectedTime);
 });
 
 test.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1+1\nsecond line'])(
   'the note %j stays text',
-  (note) => {
-    expect(exportRows([createEntry({ note })])[0]?.Note).toBe(`'${note}`);
+  async (note) => {
+    expect((await exportRows([createEntry({ note })]))[0]?.Note).toBe(`'${note}`);
   },
 );
 
-test('a negative latitude stays a number', () => {
-  expect(createCsv([createEntry({ lat: -17.5 })])).toContain(',-17.5,');
+test('a negative latitude stays a number', async () => {
+  expect(await createCsv([createEntry({ lat: -17.5 })])).toContain(',-17.5,');
 });
 
-test('any note with commas, quotes and newlines reads back unchanged', () => {
+test('any note with commas, quotes and newlines reads back unchanged', async () => {
   const unit = fc.constantFrom('a', 'é', ',', '"', '\n', '\r\n', ' ', '🐟');
-  fc.assert(
-    fc.property(fc.string({ unit }), (text) => {
+  await fc.assert(
+    fc.asyncProperty(fc.string({ unit }), async (text) => {
       const note = `a${text}`;
-      expect(exportRows([createEntry({ note })])).toMatchObject([{ Note: note }]);
+      expect(await exportRows([createEntry({ note })])).toMatchObject([{ Note: note }]);
     }),
     { seed: 1 },
   );
 });
 
-test('a diary of several chunks has one row for each entry, in order', () => {
+test('a diary of several chunks has one row for each entry, in order', async () => {
   const counts = Array.from({ length: 2001 }, (_, index) => index + 1);
 
-  const rows = exportRows(counts.map((count) => createEntry({ count })));
+  const rows = await exportRows(counts.map((count) => createEntry({ count })));
 
   expect(rows.map((row) => Number(row.Count))).toEqual(counts);
+});
+
+test('a long export lets other work run before it ends', async () => {
+  const timerCallback = jest.fn();
+  const csv = createCsv(Array.from({ length: 2001 }, () => createEntry()));
+  setTimeout(timerCallback);
+
+  await csv;
+
+  expect(timerCallback).toHaveBeenCalled();
 });

@@ -8,7 +8,7 @@ const BYTE_ORDER_MARK = '\ufeff';
 const NEWLINE = '\r\n';
 /** Text that a spreadsheet would evaluate gets a leading apostrophe; numbers are not text. */
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
-/** Bounds the rows in memory and the string that papaparse appends to. */
+/** Bounds the rows in memory, and the time for which the JavaScript thread is blocked. */
 const CHUNK_ROW_COUNT = 1000;
 
 const HEADER = [
@@ -48,12 +48,12 @@ function formatRows(rows: Row[]): string {
   return [text, NEWLINE].join('');
 }
 
-/** One row for each of `entries`, in their order. */
-export function createDiaryCsv(
+/** One row for each of `entries`, in their order. Yields to the event loop before each chunk. */
+export async function createDiaryCsv(
   entries: readonly Entry[],
   speciesById: SpeciesById,
   zoneNamesById: ReadonlyMap<string, string>,
-): string {
+): Promise<string> {
   function createRow(entry: Entry): Row {
     const species = getSpeciesLabel(entry, speciesById);
     const localDateTime = getLocalDateTime(entry);
@@ -82,6 +82,7 @@ export function createDiaryCsv(
 
   const chunks = [BYTE_ORDER_MARK, formatRows([HEADER])];
   for (let start = 0; start < entries.length; start += CHUNK_ROW_COUNT) {
+    await new Promise((resolve) => setTimeout(resolve));
     chunks.push(formatRows(entries.slice(start, start + CHUNK_ROW_COUNT).map(createRow)));
   }
   return chunks.join('');

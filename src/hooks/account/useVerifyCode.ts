@@ -1,7 +1,6 @@
+import { useAction, type Action } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import { verifySignInCode } from '@/services/api/auth';
-
-import { useAction, type Action } from '@/hooks/useAction';
 
 export function useVerifyCode(email: string): Action<[code: string]> {
   const { publicClient, session } = useServices();

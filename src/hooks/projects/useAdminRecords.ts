@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useAccount } from '@/hooks/useAccount';
-import { useAdapters } from '@/hooks/useServices';
+import { useShareDownload } from '@/hooks/useShareDownload';
 import { getFormFields, splitPhotoAnswers, type RecordAnswers } from '@/lib/project';
 import { getExportFileName } from '@/lib/projectDefinition';
 import {
@@ -47,16 +47,14 @@ export function useAdminRecords(
 }
 
 export function useExportRecords(projectId: string): UseMutationResult<void, Error, void> {
-  const { client, credentials } = useAccount();
-  const { files } = useAdapters();
+  const { client } = useAccount();
+  const shareDownload = useShareDownload();
   return useMutation({
     mutationFn: async () => {
-      // Unlike a failed download, this request's error says why: no signal, session or access.
       const { name } = await fetchAdminProject(client, projectId);
-      await files.shareDownload(
+      await shareDownload(
         { fileName: getExportFileName(name), mimeType: 'text/csv' },
         getProjectExportUrl(client, projectId),
-        { Authorization: `Bearer ${await credentials.getToken()}` },
       );
     },
   });

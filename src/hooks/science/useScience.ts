@@ -7,7 +7,7 @@ import {
 import { format } from 'date-fns';
 
 import { useAccount } from '@/hooks/useAccount';
-import { useAdapters } from '@/hooks/useServices';
+import { useShareDownload } from '@/hooks/useShareDownload';
 import type { ScienceSummary } from '@/services/api/generated';
 import { fetchScienceSummary, getScienceArchiveUrl } from '@/services/api/science';
 
@@ -19,18 +19,13 @@ export function useScienceSummary(): UseQueryResult<ScienceSummary> {
 }
 
 export function useExportArchive(): UseMutationResult<void, Error, void> {
-  const { client, credentials, queryClient } = useAccount();
-  const { files } = useAdapters();
+  const { client, queryClient } = useAccount();
+  const shareDownload = useShareDownload();
   return useMutation({
     mutationFn: async () => {
-      // Unlike a failed download, this request's error says why: no signal, session or access.
       queryClient.setQueryData(SUMMARY_KEY, await fetchScienceSummary(client));
       const fileName = `shoalbook-darwin-core-${format(new Date(), 'yyyy-MM-dd')}.zip`;
-      await files.shareDownload(
-        { fileName, mimeType: 'application/zip' },
-        getScienceArchiveUrl(client),
-        { Authorization: `Bearer ${await credentials.getToken()}` },
-      );
+      await shareDownload({ fileName, mimeType: 'application/zip' }, getScienceArchiveUrl(client));
     },
   });
 }
