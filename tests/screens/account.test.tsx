@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { createStoredProject } from '../../dev/inMemoryServer/projects';
 import { createTestPhone, type TestPhone } from '../support/createTestPhone';
 import { logEntry } from '../support/diary';
 import { pressButton } from '../support/pressButton';
@@ -14,22 +15,51 @@ async function renderWithUnsentEntry(url: string): Promise<TestPhone> {
   return renderApp(url, { phone });
 }
 
+async function queueReport({ account }: TestPhone): Promise<void> {
+  await account.reports.queueReport({
+    id: crypto.randomUUID(),
+    category: 'pollution',
+    description: 'Oil on the water',
+    photos: [],
+    observedAt: new Date().toISOString(),
+    lat: 34,
+    lng: -119,
+  });
+}
+
+/** Resolves to the ID of a record of the project "Kelp survey". */
+async function saveProjectRecord(
+  { account, server }: TestPhone,
+  isActive: boolean,
+): Promise<string> {
+  const project = createStoredProject({ name: 'Kelp survey', active: isActive });
+  server.projects.putProject(project);
+  const id = crypto.randomUUID();
+  await account.projects.saveRecord({
+    id,
+    projectId: project.id,
+    projectName: project.name,
+    fieldsVersion: project.fieldsVersion,
+    fields: project.fields,
+    values: { depth: 12 },
+    photos: [],
+    photoFieldKeys: [],
+    lat: 34,
+    lng: -119,
+    recordedAt: new Date().toISOString(),
+  });
+  await account.syncEverything();
+  return id;
+}
+
 describe('waiting to sync', () => {
   test('lists entries, deletions, reports and profile changes', async () => {
     const phone = await createTestPhone();
     const { id } = await logEntry(phone);
     phone.standIns.network.setConnected(false);
     await phone.account.diary.deleteEntry(id);
-    const { observedAt, lat, lng } = await logEntry(phone);
-    await phone.account.reports.queueReport({
-      id: crypto.randomUUID(),
-      category: 'pollution',
-      description: 'Oil on the water',
-      photos: [],
-      observedAt,
-      lat,
-      lng,
-    });
+    await logEntry(phone);
+    await queueReport(phone);
     await phone.account.profile.updateProfile({ alertsOn: false });
 
     await renderApp('/profile/sync', { phone });
@@ -51,6 +81,48 @@ describe('waiting to sync', () => {
     await renderApp('/profile/sync', { phone });
 
     expect(screen.getByText(/more than 2 years ago/)).toBeOnTheScreen();
+  });
+
+  test('names a project record by its project, and opens it', async () => {
+    const phone = await createTestPhone();
+    phone.standIns.network.setConnected(false);
+    const id = await saveProjectRecord(phone, true);
+    await renderApp('/profile/sync', { phone });
+
+    await pressButton(/Kelp survey/);
+
+    expect(screen).toHavePathname(`/projects/records/${id}`);
+  });
+
+  test('gives the reason of a refused project record', async () => {
+    const phone = await createTestPhone();
+    await saveProjectRecord(phone, false);
+
+    await renderApp('/profile/sync', { phone });
+
+    expect(screen.getByText(/This project has closed/)).toBeOnTheScreen();
+  });
+
+  test('opens a report among the unsent ones', async () => {
+    const phone = await createTestPhone();
+    phone.standIns.network.setConnected(false);
+    await queueReport(phone);
+    await renderApp('/profile/sync', { phone });
+
+    await pressButton(/Anonymous report/);
+
+    expect(screen.getByText('Oil on the water')).toBeOnTheScreen();
+  });
+
+  test('offers no retry for a report over the daily limit', async () => {
+    const phone = await createTestPhone();
+    for (let index = 0; index < 6; index += 1) await queueReport(phone);
+    await phone.account.syncEverything();
+
+    await renderApp('/profile/sync', { phone });
+
+    expect(screen.getByText(/Report limit reached, try tomorrow/)).toBeOnTheScreen();
+    expect(screen.queryByText('Retry')).toBeNull();
   });
 
   test.each(['Sync now', 'Retry Kelp bass'])('"%s" sends an entry that backs off', async (name) => {

@@ -26,7 +26,8 @@ import { describeProfileChanges } from '@/lib/profileLabels';
 import { sizes, spacing } from '@/theme';
 
 import { SessionExpiredNotice } from './SessionExpiredNotice';
-import { THUMBNAIL_SIZE, UnsentRecordCard } from './UnsentRecordCard';
+import { UnsentRecordCard } from './UnsentRecordCard';
+import { THUMBNAIL_SIZE } from './unsentRecordSummary';
 
 function SyncHeader({ profileChanges }: { profileChanges: ProfileChanges | null }): ReactElement {
   const isOnline = useIsOnline();

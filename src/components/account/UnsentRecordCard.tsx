@@ -1,70 +1,22 @@
 import { router } from 'expo-router';
-import type { Icon } from 'phosphor-react-native';
-import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
-import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
-import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { IconBadge } from '@/components/common/IconBadge';
 import { ListRow } from '@/components/common/ListRow';
-import { SpeciesIllustration } from '@/components/common/SpeciesIllustration';
 import { SyncBadge } from '@/components/common/SyncBadge';
 import { useAccount } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
 import { useSyncState } from '@/hooks/useSyncState';
-import { getLocalDateTime, type DiaryRecord } from '@/lib/entry';
-import { describeDeliveryProblem, KIND_LABELS } from '@/lib/entryLabels';
-import { formatDayAndTime } from '@/lib/formatting';
-import { getSpeciesLabel, type SpeciesById } from '@/lib/species';
+import type { SpeciesById } from '@/lib/species';
 import type { UnsentRecord } from '@/stores/account/unsentRecords';
 import { spacing, tones } from '@/theme';
 
-export const THUMBNAIL_SIZE = 44;
+import { summariseRecord } from './unsentRecordSummary';
 
-interface RecordSummary {
-  title: string;
-  subtitle: string;
-  leading: ReactElement;
-  /** The screen on which the record can be corrected. */
-  path: string | null;
-}
-
-const SUMMARIES_BY_CHANNEL: Record<
-  UnsentRecord['channelName'],
-  { title: string; icon: Icon; path: string | null }
-> = {
-  entries: { title: 'Deleted entry', icon: TrashIcon, path: null },
-  reports: { title: 'Anonymous report', icon: FlagIcon, path: '/reports' },
-  projectRecords: { title: 'Project record', icon: ClipboardTextIcon, path: '/projects' },
-};
-
-function summariseRecord(
-  { channelName, record }: UnsentRecord,
-  entry: DiaryRecord | undefined,
-  speciesById: SpeciesById,
-): RecordSummary {
-  if (entry && !entry.deleted) {
-    const { name, group } = getSpeciesLabel(entry, speciesById);
-    const time = formatDayAndTime(new Date(getLocalDateTime(entry)));
-    return {
-      title: name,
-      subtitle: `${KIND_LABELS[entry.kind]} · ${time}`,
-      leading: <SpeciesIllustration group={group} size={THUMBNAIL_SIZE} />,
-      path: `/entries/${entry.id}`,
-    };
-  }
-  const { title, icon, path } = SUMMARIES_BY_CHANNEL[channelName];
-  return {
-    title,
-    subtitle: formatDayAndTime(new Date(record.updatedAt)),
-    leading: <IconBadge icon={icon} size={THUMBNAIL_SIZE} />,
-    path,
-  };
-}
+const RETRYING_MESSAGE = 'Shoalbook had trouble receiving it. We’ll keep trying.';
 
 interface UnsentRecordCardProps {
   item: UnsentRecord;
@@ -72,19 +24,15 @@ interface UnsentRecordCardProps {
 }
 
 export function UnsentRecordCard({ item, speciesById }: UnsentRecordCardProps): ReactElement {
-  const { diary, outbox, reports } = useAccount();
+  const { outbox, reports } = useAccount();
   const { toasts } = useServices();
-  const { record, delivery } = item;
+  const { channelName, record, delivery } = item;
   const syncState = useSyncState(record);
-  const { path, ...row } = summariseRecord(
-    item,
-    diary.collection.getRecord(record.id),
-    speciesById,
-  );
-  const retryRecord = item.channelName === 'reports' ? reports.retryReport : outbox.retryRecord;
-  const problem =
-    describeDeliveryProblem(delivery) ??
-    (delivery.failureCount > 0 ? 'Shoalbook had trouble receiving it. We’ll keep trying.' : null);
+  const { path, problem, ...row } = summariseRecord(item, speciesById);
+  const message = problem ?? (delivery.failureCount > 0 ? RETRYING_MESSAGE : null);
+  const isPostponed = delivery.state === 'local' && delivery.refusal !== null;
+  const retryRecord = channelName === 'reports' ? reports.retryReport : outbox.retryRecord;
+  const openRecord = path === null ? undefined : () => router.navigate(path);
 
   return (
     <Card style={styles.card}>
@@ -95,36 +43,39 @@ export function UnsentRecordCard({ item, speciesById }: UnsentRecordCardProps): 
             <SyncBadge state={syncState} />
           </View>
         }
+        onPress={openRecord}
       />
-      {problem !== null && (
-        <>
+      {message !== null && (
+        <View style={styles.problem}>
           <AppText
             variant="caption"
             color={tones[delivery.state === 'local' ? 'warning' : 'danger'].foreground}
           >
-            {problem}
+            {message}
           </AppText>
           <View style={styles.actions}>
-            <Button
-              label="Retry"
-              accessibilityLabel={`Retry ${row.title}`}
-              variant="secondary"
-              isCompact
-              isBusy={syncState === 'syncing'}
-              onPress={() => retryRecord(record.id).catch(toasts.showError)}
-              style={styles.action}
-            />
-            {path !== null && (
+            {!isPostponed && (
+              <Button
+                label="Retry"
+                accessibilityLabel={`Retry ${row.title}`}
+                variant="secondary"
+                isCompact
+                isBusy={syncState === 'syncing'}
+                onPress={() => retryRecord(record.id).catch(toasts.showError)}
+                style={styles.action}
+              />
+            )}
+            {openRecord && (
               <Button
                 label="Open"
                 accessibilityLabel={`Open ${row.title}`}
                 variant="text"
-                onPress={() => router.navigate(path)}
+                onPress={openRecord}
                 style={styles.action}
               />
             )}
           </View>
-        </>
+        </View>
       )}
     </Card>
   );
@@ -132,6 +83,7 @@ export function UnsentRecordCard({ item, speciesById }: UnsentRecordCardProps): 
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, marginBottom: spacing.sm, paddingVertical: spacing.xs },
-  actions: { flexDirection: 'row', gap: spacing.xs, marginBottom: spacing.xs },
+  problem: { gap: spacing.xs, marginBottom: spacing.xs },
+  actions: { flexDirection: 'row', gap: spacing.xs },
   action: { flex: 1 },
 });
