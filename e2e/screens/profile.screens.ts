@@ -4,12 +4,16 @@ import { expect, test } from '../support';
 import { tapButton } from '../support/signInSteps';
 
 test('profile and its pages', async ({ page, signIn, captureScreen }) => {
-  await signIn('fisher', { url: '/profile', locationPermission: 'foreground' });
+  await signIn('fisher', {
+    url: '/profile',
+    locationPermission: 'foreground',
+    locationAnswer: 'foreground',
+  });
   await expect(page.getByText('Alerts show only while the app is open.')).toBeVisible();
   await captureScreen('profile-home');
-  await tapButton(page, 'Allow location all the time');
-  await captureScreen('profile-disclosure');
-  await tapButton(page, 'Not now');
+  await tapButton(page, 'Get alerts all the time');
+  await captureScreen('profile-location-settings');
+  await tapButton(page, 'Cancel');
   await tapButton(page, 'Edit profile');
   await captureScreen('profile-edit');
   await tapButton(page, 'Close');
@@ -54,6 +58,23 @@ test('unsent work', async ({ page, phone, getAccount, signIn, captureScreen }) =
   await tapButton(page, 'Cancel');
   await page.getByText('Waiting to sync').click();
   await captureScreen('profile-sync');
+  await tapButton(page, 'Back');
+  await page.getByText('Export my data').click();
+  await page.getByRole('button', { name: 'Download ZIP' }).scrollIntoViewIfNeeded();
+  await captureScreen('profile-export-offline');
+});
+
+test('refused name', async ({ page, signIn, captureScreen }) => {
+  await signIn('fresh', { url: '/profile' });
+  await page.route('**/me', (route) =>
+    route.request().postData()?.includes('displayName')
+      ? route.continue({ postData: { displayName: '' } })
+      : route.continue(),
+  );
+  await tapButton(page, 'Edit profile');
+  await tapButton(page, 'Save');
+  await expect(page.getByText('Your name and community weren’t saved')).toBeVisible();
+  await captureScreen('profile-name-refused');
 });
 
 test('expired session', async ({ page, signIn, captureScreen }) => {

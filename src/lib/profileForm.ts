@@ -7,7 +7,7 @@ const MAX_COMMUNITY_LENGTH = 80;
 function createLineSchema(maxLength: number): z.ZodString {
   return z
     .string()
-    .overwrite((text) => text.replace(/[\s\u0000-\u001f\u007f]+/g, ' ').trim())
+    .overwrite((text) => text.replace(/[\s\u0000-\u001f\u007f-\u009f]+/g, ' ').trim())
     .refine((text) => Array.from(text).length <= maxLength, `Use ${maxLength} characters or fewer`);
 }
 

@@ -36,21 +36,21 @@ export function findAlertLimitation({
   if (location === 'undetermined' || location === 'denied') {
     return {
       message: 'Alerts need your location.',
-      actionLabel: 'Allow location',
+      actionLabel: location === 'undetermined' ? 'Set up location' : 'Open Settings',
       request: location === 'undetermined' ? 'location' : null,
     };
   }
   if (notifications !== 'granted') {
     return {
       message: 'Notifications are off, so alerts show only while the app is open.',
-      actionLabel: 'Allow notifications',
+      actionLabel: notifications === 'undetermined' ? 'Set up notifications' : 'Open Settings',
       request: notifications === 'undetermined' ? 'notifications' : null,
     };
   }
   if (location === 'foreground') {
     return {
       message: 'Alerts show only while the app is open.',
-      actionLabel: 'Allow location all the time',
+      actionLabel: 'Get alerts all the time',
       request: 'backgroundLocation',
     };
   }

@@ -4,6 +4,7 @@ import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { HandPointingIcon } from 'phosphor-react-native/src/icons/HandPointing';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import type { ComponentType, ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { FactList, type Fact } from '@/components/account/FactList';
 import { Button } from '@/components/common/Button';
@@ -27,7 +28,10 @@ const CONTENT_BY_STEP: Record<PermissionStep, PageContent> = {
     title: 'Find your position',
     text: 'With your location, Shoalbook shows which zone you’re in and places each entry for you.',
     facts: [
-      { icon: LockSimpleIcon, text: 'Your spots are private. Other members never see them.' },
+      {
+        icon: LockSimpleIcon,
+        text: 'Your diary’s spots are private. Other members never see them.',
+      },
       { icon: HandPointingIcon, text: 'Without it, you place entries on the map by hand.' },
     ],
   },
@@ -39,7 +43,7 @@ const CONTENT_BY_STEP: Record<PermissionStep, PageContent> = {
       { icon: LockSimpleIcon, text: 'The check runs on your phone. Your track is never sent.' },
       {
         icon: BatteryMediumIcon,
-        text: 'It’s optional and uses more battery. To turn it on, choose “Always” or “Allow all the time” next.',
+        text: 'It’s optional and uses more battery. Without it, alerts show only while the app is open.',
       },
     ],
   },
@@ -59,9 +63,14 @@ interface PermissionPageProps {
   onAnswer: (step: PermissionStep, isAccepted: boolean) => Promise<void>;
 }
 
+/**
+ * Apple requires one neutral button that always leads to the system prompt, where the user can
+ * refuse. Google Play requires a way to decline the disclosure of background location.
+ */
 export function PermissionPage({ step, onAnswer }: PermissionPageProps): ReactElement {
   const { Picture, title, text, facts } = CONTENT_BY_STEP[step];
   const answer = useAction((isAccepted: boolean) => onAnswer(step, isAccepted));
+  const isDeclinable = step === 'backgroundLocation' && Platform.OS === 'android';
   return (
     <StepLayout
       step={step}
@@ -72,7 +81,9 @@ export function PermissionPage({ step, onAnswer }: PermissionPageProps): ReactEl
         <>
           <ErrorNotice error={answer.error} />
           <Button label="Continue" isBusy={answer.isRunning} onPress={() => answer.run(true)} />
-          <Button label="Not now" variant="text" onPress={() => answer.run(false)} />
+          {isDeclinable && (
+            <Button label="No thanks" variant="text" onPress={() => answer.run(false)} />
+          )}
         </>
       }
     >

@@ -9,6 +9,7 @@ import { Button } from '@/components/common/Button';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { Field } from '@/components/common/Field';
 import { ProfileFields } from '@/components/profile/ProfileFields';
+import { RefusedNameNotice } from '@/components/profile/RefusedNameNotice';
 import { useAction } from '@/hooks/useAction';
 import { useProfileForm } from '@/hooks/profile/useProfileForm';
 import { useAccount } from '@/hooks/useAccount';
@@ -65,6 +66,7 @@ export function ProfilePage(): ReactElement {
         </>
       }
     >
+      <RefusedNameNotice />
       <ProfileFields control={control} />
       <TextLink label="Use another email" onPress={signOut.run} />
     </StepLayout>

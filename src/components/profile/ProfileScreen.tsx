@@ -26,6 +26,7 @@ import { formatCount, formatShortDate } from '@/lib/formatting';
 import { colors, sizes, spacing } from '@/theme';
 
 import { ProfileHeader } from './ProfileHeader';
+import { RefusedNameNotice } from './RefusedNameNotice';
 import { ZoneAlertSetting } from './ZoneAlertSetting';
 
 function LinkRow({ path, ...rowProps }: ListRowProps & { path: string }): ReactElement {
@@ -82,6 +83,7 @@ export function ProfileScreen(): ReactElement {
         contentContainerStyle={styles.content}
       >
         <SessionExpiredNotice />
+        <RefusedNameNotice onEdit={() => router.navigate('/profile/edit')} />
         <ActivityLinks />
         <ListGroup>
           <ZoneAlertSetting />

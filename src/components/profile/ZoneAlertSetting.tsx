@@ -1,10 +1,9 @@
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { TextLink } from '@/components/account/TextLink';
 import { AppText } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { SwitchRow } from '@/components/common/SwitchRow';
@@ -12,7 +11,7 @@ import { useAction } from '@/hooks/useAction';
 import { usePermissions } from '@/hooks/profile/usePermissions';
 import { useUpdateProfile } from '@/hooks/profile/useUpdateProfile';
 import { useProfile } from '@/hooks/useAccount';
-import { useAdapters } from '@/hooks/useServices';
+import { useServices } from '@/hooks/useServices';
 import { BACKGROUND_LOCATION_DISCLOSURE, type PermissionStep } from '@/lib/onboarding';
 import { findAlertLimitation } from '@/lib/profileLabels';
 import { colors, spacing } from '@/theme';
@@ -21,15 +20,33 @@ import { colors, spacing } from '@/theme';
 const TEXT_INDENT = 48;
 
 export function ZoneAlertSetting(): ReactElement {
-  const { system } = useAdapters();
+  const { adapters, position } = useServices();
   const { alertsOn } = useProfile();
   const updateProfile = useUpdateProfile();
   const { permissions, requestPermission } = usePermissions();
-  const [isDisclosing, setIsDisclosing] = useState(false);
-  const fix = useAction((request: PermissionStep | null) =>
-    request ? requestPermission(request) : system.openSettings(),
-  );
+  const [dialog, setDialog] = useState<'disclosure' | 'settings' | null>(null);
   const limitation = alertsOn && permissions ? findAlertLimitation(permissions) : null;
+
+  const grant = useAction(async (request: PermissionStep | null) => {
+    setDialog(null);
+    if (request === null) {
+      await adapters.system.openSettings();
+    } else if (request !== 'backgroundLocation') {
+      await requestPermission(request);
+    } else if ((await position.requestBackgroundPermission()) !== 'background') {
+      // A system that has asked before shows no prompt, and does not say so.
+      setDialog('settings');
+    }
+  });
+
+  function startGrant(request: PermissionStep | null): void {
+    // Google Play requires this dialog; Apple rejects one that can cancel the system prompt.
+    if (request === 'backgroundLocation' && Platform.OS === 'android') {
+      setDialog('disclosure');
+    } else {
+      void grant.run(request);
+    }
+  }
 
   return (
     <View>
@@ -44,39 +61,28 @@ export function ZoneAlertSetting(): ReactElement {
           <AppText variant="caption" color={colors.textSecondary}>
             {limitation.message}
           </AppText>
-          <TextLink
-            label={limitation.actionLabel}
-            onPress={() =>
-              limitation.request === 'backgroundLocation'
-                ? setIsDisclosing(true)
-                : fix.run(limitation.request)
-            }
-          />
-          <ErrorNotice error={fix.error} />
+          <TextLink label={limitation.actionLabel} onPress={() => startGrant(limitation.request)} />
+          <ErrorNotice error={grant.error} />
         </View>
       )}
-      {isDisclosing && (
+      {dialog === 'disclosure' && (
         <ConfirmDialog
           title="Alerts all the time"
-          message={`${BACKGROUND_LOCATION_DISCLOSURE} Choose “Always” or “Allow all the time”.`}
-          confirmLabel="Ask me now"
-          cancelLabel="Not now"
-          onConfirm={() => {
-            setIsDisclosing(false);
-            void fix.run('backgroundLocation');
-          }}
-          onCancel={() => setIsDisclosing(false)}
-        >
-          {/* A system that has asked before shows no prompt, and does not say so. */}
-          <Button
-            label="Open Settings"
-            variant="secondary"
-            onPress={() => {
-              setIsDisclosing(false);
-              void fix.run(null);
-            }}
-          />
-        </ConfirmDialog>
+          message={BACKGROUND_LOCATION_DISCLOSURE}
+          confirmLabel="Continue"
+          cancelLabel="No thanks"
+          onConfirm={() => grant.run('backgroundLocation')}
+          onCancel={() => setDialog(null)}
+        />
+      )}
+      {dialog === 'settings' && (
+        <ConfirmDialog
+          title="Change it in Settings"
+          message={`${BACKGROUND_LOCATION_DISCLOSURE} That needs location access all the time.`}
+          confirmLabel="Open Settings"
+          onConfirm={() => grant.run(null)}
+          onCancel={() => setDialog(null)}
+        />
       )}
     </View>
   );

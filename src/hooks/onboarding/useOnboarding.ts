@@ -38,7 +38,8 @@ export function useOnboarding(): Onboarding {
     step,
     answerPermissionStep: async (answeredStep, isAccepted) => {
       if (isAccepted) {
-        await requestPermission(answeredStep);
+        // A page has no other way forward, so a failed request counts as a refusal.
+        await requestPermission(answeredStep).catch(toasts.showError);
       }
       await answeredPermissionSteps.update((steps) => [...new Set([...steps, answeredStep])]);
     },

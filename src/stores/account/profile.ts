@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
-import { ApiError } from '@/lib/errors';
+import { hasErrorCode } from '@/lib/errors';
 import {
   applyProfileChanges,
   profileChangesSchema,
@@ -28,6 +28,8 @@ const profileStateSchema = z.object({
   /** The server's profile with `pendingChanges` applied. */
   profile: profileSchema,
   pendingChanges: profileChangesSchema.nullable(),
+  /** The server refused the latest name or community. Cleared by the next edit of them. */
+  wasNameRefused: z.boolean().default(false),
   tokenIssuedAt: z.number(),
 });
 
@@ -52,20 +54,13 @@ export function writeInitialProfile(
   pendingChanges: ProfileChanges | null,
 ): Promise<void> {
   const profile = applyProfileChanges(serverProfile, pendingChanges ?? {});
-  const state: ProfileState = { profile, pendingChanges, tokenIssuedAt: Date.now() };
+  const state: ProfileState = {
+    profile,
+    pendingChanges,
+    wasNameRefused: false,
+    tokenIssuedAt: Date.now(),
+  };
   return writeValue(storage, PROFILE_KEY, state);
-}
-
-/** A refused name is dropped, because it must never hold back a withdrawn consent. */
-async function sendAcceptableChanges(client: ApiClient, changes: ProfileChanges): Promise<Profile> {
-  try {
-    return await sendProfileChanges(client, changes);
-  } catch (error) {
-    if (!(error instanceof ApiError && error.kind === 'refused')) {
-      throw error;
-    }
-    return sendProfileChanges(client, { ...changes, displayName: undefined, community: undefined });
-  }
 }
 
 export async function openProfileStore(
@@ -83,10 +78,27 @@ export async function openProfileStore(
     defaultValue,
   });
 
+  /** A refused name is dropped, because it must never hold back a withdrawn consent. */
+  async function sendAcceptableChanges(changes: ProfileChanges): Promise<Profile> {
+    try {
+      return await sendProfileChanges(client, changes);
+    } catch (error) {
+      if (!hasErrorCode(error, 'validation_error')) {
+        throw error;
+      }
+      await state.update((current) => ({ ...current, wasNameRefused: true }));
+      return sendProfileChanges(client, {
+        ...changes,
+        displayName: undefined,
+        community: undefined,
+      });
+    }
+  }
+
   async function syncProfile(): Promise<void> {
     const { pendingChanges: sentChanges, tokenIssuedAt } = state.store.getState();
     const serverProfile = await (sentChanges
-      ? sendAcceptableChanges(client, sentChanges)
+      ? sendAcceptableChanges(sentChanges)
       : fetchProfile(client));
     await state.update((current) => {
       const pendingChanges = current.pendingChanges === sentChanges ? null : current.pendingChanges;
@@ -111,6 +123,7 @@ export async function openProfileStore(
         ...current,
         profile: applyProfileChanges(current.profile, changes),
         pendingChanges: { ...current.pendingChanges, ...changes },
+        wasNameRefused: current.wasNameRefused && changes.displayName === undefined,
       }));
       void syncTask.requestRun();
     },
