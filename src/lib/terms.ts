@@ -18,7 +18,7 @@ export const TERMS_SECTIONS: readonly TermsSection[] = [
   },
   {
     title: 'Reporting and blocking',
-    text: 'You can report any post or comment, and block anyone. A post that three people report is hidden until an admin has looked at it. Admins can remove what breaks these terms.',
+    text: 'You can report any post or comment, and block anyone. A post that three people report is hidden until an admin has looked at it. Admins can remove reported content that breaks these terms.',
   },
   {
     title: 'Report in good faith',

@@ -34,8 +34,12 @@ const ERASED_FACTS: readonly Fact[] = [
 ];
 
 const REMAINING_FACTS: readonly Fact[] = [
-  { icon: FlagIcon, text: 'Anonymous reports you sent, which were never linked to you' },
+  { icon: FlagIcon, text: 'Anonymous reports you sent, which are stored with no link to you' },
   { icon: FlaskIcon, text: 'Science data already published, which doesn’t name you' },
+  {
+    icon: DownloadSimpleIcon,
+    text: 'Copies of project records that an organisation has already downloaded',
+  },
 ];
 
 const MESSAGES_BY_CODE = {

@@ -1,4 +1,4 @@
-/** Statements about the server's behaviour. Change them together with it. */
+/** Statements about the code's behaviour. Change them together with it and docs/privacy.md. */
 import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
 import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
@@ -34,12 +34,12 @@ export const COLLECTION_FACTS: readonly Fact[] = [
   {
     icon: UserIcon,
     title: 'Your profile',
-    text: 'Your email signs you in. Members see your name and home community beside your posts.',
+    text: 'Your email signs you in. Members see your name and home community beside your posts and comments.',
   },
   {
     icon: BookOpenIcon,
     title: 'Your diary',
-    text: 'Entries, their positions and photos are backed up on the operator’s server. No member or admin can open them in Shoalbook.',
+    text: 'Entries, their positions and photos are backed up on the operator’s server. No member or admin can open them in Shoalbook. Only whoever runs the server could.',
   },
   {
     icon: NavigationArrowIcon,
@@ -49,7 +49,7 @@ export const COLLECTION_FACTS: readonly Fact[] = [
   {
     icon: ChatCircleIcon,
     title: 'Posts and events',
-    text: 'All members see your posts and comments. An event’s organisers see your name when you RSVP.',
+    text: 'All members see your posts and comments, but not who liked, reported or blocked. An event’s organisers see your name when you RSVP.',
   },
   {
     icon: FlagIcon,
@@ -67,17 +67,22 @@ export const THIRD_PARTY_FACTS: readonly Fact[] = [
   {
     icon: MapTrifoldIcon,
     title: 'Google Maps',
-    text: 'The one third party that sees map requests: the area you look at, your IP address and details of your device. We send it nothing from your diary.',
+    text: 'Sees the map area you look at, your IP address and details of your device. We send it nothing from your diary.',
   },
   {
     icon: EnvelopeSimpleIcon,
     title: 'Email delivery',
-    text: 'The operator’s mail service gets your address to deliver sign-in codes.',
+    text: 'The operator’s mail service gets your address to deliver your codes.',
   },
   {
     icon: CloudIcon,
     title: 'iPhone backups',
-    text: 'An iCloud or computer backup can include what Shoalbook keeps on your iPhone, such as your diary and unsent reports. Android backups leave it out.',
+    text: 'An iCloud or computer backup can include your photos in Shoalbook, also those of unsent reports, but no entries or text. Android backups leave Shoalbook out.',
+  },
+  {
+    icon: GlobeIcon,
+    title: 'Researchers and authorities',
+    text: 'Only science totals, project records and anonymous reports that you chose to share.',
   },
   {
     icon: ShieldCheckIcon,
