@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 
 import type { DiaryIndex, SpeciesTotal } from '@/lib/diaryIndex';
-import { isFixAccurate, isFixRecent } from '@/lib/fixQuality';
 import {
   calculateCatchPerTrip,
   findMinimumLength,
@@ -13,9 +12,8 @@ import {
 import { getRecordKind, type RecordKind } from '@/lib/insightText';
 import { calculateTrend, sumByMonth, type MonthlyCount, type Trend } from '@/lib/trend';
 
-import { useCurrentTime } from '../useCurrentTime';
-import { usePosition } from '../usePosition';
 import { useZonesAt } from '../zones/useZonesAt';
+import { useZonesAtUser } from '../zones/useZonesAtUser';
 
 export interface SpeciesInsight {
   kind: RecordKind;
@@ -32,9 +30,7 @@ export function useSpeciesInsight(
   today: Date,
 ): SpeciesInsight {
   const latestCatch = useMemo(() => entries.find(({ entry }) => entry.kind === 'catch'), [entries]);
-  const { fix } = usePosition();
-  const now = useCurrentTime();
-  const currentZones = useZonesAt(fix && isFixRecent(fix, now) && isFixAccurate(fix) ? fix : null);
+  const currentZones = useZonesAtUser();
   const latestCatchZones = useZonesAt(latestCatch?.entry);
   const { speciesId } = entries[0].entry;
   const minimum = findMinimumLength({ speciesId, currentZones, latestCatchZones, today });

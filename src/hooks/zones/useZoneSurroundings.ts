@@ -1,7 +1,6 @@
 import { useCallback } from 'react';
 
 import type { Coordinates, PositionFix } from '@/lib/coordinates';
-import { isFixAccurate, isFixRecent } from '@/lib/fixQuality';
 import type { Zone } from '@/lib/zone';
 import { selectZonesInForce } from '@/lib/zoneRules';
 import type { ZoneLookup } from '@/services/zones/zoneLookup';
@@ -11,6 +10,7 @@ import { useCurrentTime } from '../useCurrentTime';
 import { usePosition } from '../usePosition';
 import { useZoneQuery } from './useZoneQuery';
 import { useZonesAt } from './useZonesAt';
+import { useZonesAtUser } from './useZonesAtUser';
 
 interface ZoneSurroundings {
   /** `undefined` until the geometry has been read. */
@@ -30,7 +30,7 @@ export function useZoneSurroundings(zone: Zone, tappedSpot: Coordinates | null):
   const includesZone = (zones: readonly Zone[]): boolean => zones.some(({ id }) => id === zone.id);
 
   const [west, south, east, north] = zone.bbox;
-  const zonesAtUser = useZonesAt(fix && isFixRecent(fix, now) && isFixAccurate(fix) ? fix : null);
+  const zonesAtUser = useZonesAtUser();
   const zonesAtTap = useZonesAt(tappedSpot);
   const zonesAtCentre = useZonesAt({ lat: (south + north) / 2, lng: (west + east) / 2 });
   const zonesAtSpot = [zonesAtTap, zonesAtUser, zonesAtCentre].find(includesZone) ?? [];
