@@ -4,7 +4,6 @@ import { ImagesIcon } from 'phosphor-react-native/src/icons/Images';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { AppText } from '@/components/common/AppText';
 import { Field, type FieldProps } from '@/components/common/Field';
@@ -17,6 +16,7 @@ import { useServices } from '@/hooks/useServices';
 import { MAX_PHOTO_COUNT, type Photo } from '@/lib/photo';
 import { colors, radii, spacing, tones } from '@/theme';
 
+import { AddingPhotoDialog } from './AddingPhotoDialog';
 import { PhotoViewer } from './PhotoViewer';
 
 const TILE_SIZE = 80;
@@ -37,7 +37,7 @@ interface PhotoFieldProps extends FieldProps {
   photos: readonly Photo[];
   onChange: (photos: Photo[]) => void;
   maxCount?: number;
-  /** Resizing takes seconds, and a save meanwhile would leave the photos out. */
+  /** Whether a pick is running. A dialog covers the form meanwhile. */
   onBusyChange?: (isBusy: boolean) => void;
   /** Follows the tiles in their wrapping row. */
   children?: ReactNode;
@@ -52,7 +52,13 @@ export function PhotoField({
   ...fieldProps
 }: PhotoFieldProps): ReactElement {
   const { adapters, toasts } = useServices();
-  const { isBusy, problem, pickPhotos } = usePhotoPicking(photos, maxCount, onChange);
+  const { isBusy, problem, pickPhotos, cancelPick } = usePhotoPicking({
+    fieldName: fieldProps.label ?? 'Photos',
+    photos,
+    maxCount,
+    onChange,
+    onBusyChange,
+  });
   const [isChoosingSource, setIsChoosingSource] = useState(false);
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
 
@@ -87,11 +93,7 @@ export function PhotoField({
             onPress={() => setIsChoosingSource(true)}
             style={[styles.add, fieldProps.error !== undefined && styles.invalid]}
           >
-            {isBusy ? (
-              <ActivityIndicator aria-label="Adding photo" size={22} />
-            ) : (
-              <CameraIcon size={24} color={colors.textSecondary} />
-            )}
+            <CameraIcon size={24} color={colors.textSecondary} />
             <AppText variant="caption" color={colors.textSecondary} maxFontSizeMultiplier={1.4}>
               {maxCount === 1 ? 'Photo' : `${photos.length}/${maxCount}`}
             </AppText>
@@ -115,14 +117,11 @@ export function PhotoField({
         <OptionSheet
           title="Add a photo"
           options={SOURCE_OPTIONS}
-          onSelect={async (source) => {
-            onBusyChange?.(true);
-            await pickPhotos(source);
-            onBusyChange?.(false);
-          }}
+          onSelect={pickPhotos}
           onDismiss={() => setIsChoosingSource(false)}
         />
       )}
+      {isBusy && <AddingPhotoDialog onCancel={cancelPick} />}
       {viewedIndex !== null && (
         <PhotoViewer
           photos={photos}

@@ -6,9 +6,10 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { FullScreenModal } from '@/components/common/FullScreenModal';
 import { IconButton } from '@/components/common/IconButton';
-import { PhotoImage } from '@/components/common/PhotoImage';
 import type { Photo } from '@/lib/photo';
 import { colors, spacing, tones } from '@/theme';
+
+import { ZoomablePhoto } from './ZoomablePhoto';
 
 interface PhotoViewerProps {
   photos: readonly Photo[];
@@ -28,6 +29,7 @@ export function PhotoViewer({
   const pagerRef = useRef<ScrollView>(null);
   const [pageSize, setPageSize] = useState({ width: 0, height: 0 });
   const [index, setIndex] = useState(initialIndex);
+  const [isZoomed, setIsZoomed] = useState(false);
   useEffect(() => Keyboard.dismiss(), []);
 
   function showPage(pageIndex: number): void {
@@ -77,6 +79,7 @@ export function PhotoViewer({
         ref={pagerRef}
         horizontal
         pagingEnabled
+        scrollEnabled={hasSeveral && !isZoomed}
         tabIndex={0}
         showsHorizontalScrollIndicator={false}
         style={styles.pager}
@@ -89,12 +92,13 @@ export function PhotoViewer({
         }
       >
         {photos.map((photo, photoIndex) => (
-          <PhotoImage
+          <ZoomablePhoto
             key={photo.fileName ?? photo.key}
             photo={photo}
             accessibilityLabel={`Photo ${photoIndex + 1} at full size`}
-            contentFit="contain"
-            style={pageSize}
+            frame={pageSize}
+            isVisible={photoIndex === index}
+            onZoomChange={setIsZoomed}
           />
         ))}
       </ScrollView>

@@ -13,6 +13,7 @@ import { createCredentials, type Credentials } from './credentials';
 import { openDiary, type Diary } from './diary';
 import { openDrafts, type Drafts } from './drafts';
 import { deleteUnusedPhotoFiles } from './localData';
+import { createPhotoPicks, type PhotoPicks } from './photoPicks';
 import { openProfileStore, type ProfileStore } from './profile';
 import { openProjects, type Projects } from './projects';
 import { openQueryCache } from './queryCache';
@@ -24,6 +25,7 @@ export interface Account {
   client: ApiClient;
   credentials: Credentials;
   photoDirectory: PhotoDirectory;
+  photoPicks: PhotoPicks;
   queryClient: QueryClient;
   profile: ProfileStore;
   drafts: Drafts;
@@ -132,6 +134,7 @@ export async function openAccount({
     client,
     credentials,
     photoDirectory,
+    photoPicks: createPhotoPicks(storage, adapters.photoPicker),
     queryClient: queryCache.queryClient,
     profile,
     drafts,
