@@ -26,6 +26,9 @@ test('a catch', async ({ page, signIn, captureScreen }) => {
 
   await getButton(page, /^Position/).click();
   await captureScreen('entry-position');
+  await page.getByLabel('Latitude').fill('34.1');
+  await page.getByRole('dialog').getByRole('button', { name: 'Back' }).click();
+  await captureScreen('entry-position-discard');
 });
 
 test('photos and the draft', async ({ page, phone, signIn, captureScreen }) => {
@@ -41,12 +44,25 @@ test('photos and the draft', async ({ page, phone, signIn, captureScreen }) => {
   await captureScreen('entry-photos');
   await getButton(page, 'View photo 2').click();
   await captureScreen('entry-photo-viewer');
+  await page.getByTestId('zoomable-photo').last().dblclick();
+  await expect(page.getByTestId('zoomable-photo').last()).toHaveCSS('transform', /^matrix\(2\.5/);
+  await captureScreen('entry-photo-zoomed');
 
   await page.reload();
   await expect(page.getByText('Your unfinished entry is back')).toBeVisible();
   await captureScreen('entry-draft');
   await getButton(page, 'Close').click();
   await captureScreen('entry-discard');
+});
+
+test('a photo that is being added', async ({ page, signIn, captureScreen }) => {
+  await signIn('fresh', { url: '/entries/new' });
+  // With a listener the file dialog stays open, so the pick keeps running.
+  page.on('filechooser', () => {});
+  await getButton(page, 'Add photo').click();
+  await getButton(page, 'Choose from library').click();
+  await expect(page.getByText('Adding photo…')).toBeVisible();
+  await captureScreen('entry-adding-photo');
 });
 
 test('species search', async ({ page, signIn, captureScreen }) => {

@@ -27,9 +27,9 @@ test.each(['1,000', '1.000', '1 000'])('the whole number %p is 1000', (text) => 
 });
 
 test.each([
-  ['1,000', 'Unclear. Type 1000 or 1'],
-  ['1.000', 'Unclear. Type 1000 or 1'],
-  ['1,250', 'Unclear. Type 1250 or 1.25'],
+  ['1,000', 'Do you mean 1 or 1000? Type it that way.'],
+  ['1.000', 'Do you mean 1 or 1000? Type it that way.'],
+  ['1,250', 'Do you mean 1.25 or 1250? Type it that way.'],
 ])('the ambiguous decimal %p is refused with both readings', (text, error) => {
   expect(parseNumberInput(text)).toEqual({ value: null, error });
 });

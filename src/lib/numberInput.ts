@@ -39,6 +39,11 @@ function removeGrouping(input: string): string {
   return input.replace(/[.,\s]/g, '');
 }
 
+function describeAmbiguity(input: string, { unit }: NumberRules): string {
+  const suffix = unit ? ` ${unit}` : '';
+  return `Do you mean ${parseDecimal(input)}${suffix} or ${removeGrouping(input)}${suffix}? Type it that way.`;
+}
+
 function describeRange({ min, max, unit }: NumberRules): string {
   const [minText, maxText] = [min, max].map((limit) =>
     limit === undefined ? '' : formatNumber(limit, 6),
@@ -57,10 +62,7 @@ export function parseNumberInput(text: string, rules: NumberRules = {}): ParsedN
     return { value: null, error: isRequired ? 'Enter a number' : null };
   }
   if (!isInteger && AMBIGUOUS_PATTERN.test(input)) {
-    return {
-      value: null,
-      error: `Unclear. Type ${removeGrouping(input)} or ${parseDecimal(input)}`,
-    };
+    return { value: null, error: describeAmbiguity(input, rules) };
   }
   const isGrouped = isInteger && GROUPED_PATTERN.test(input);
   const value = parseDecimal(isGrouped ? removeGrouping(input) : input);

@@ -65,6 +65,29 @@ test('a late fix never moves a placed pin', async () => {
   expect(listEntries(phone)).toMatchObject([{ ...PIN, locationAccuracyM: null }]);
 });
 
+test('leaving the map with a moved pin asks first, and can keep the pin', async () => {
+  const phone = await openFormWithoutFix();
+  await pressControl(/^Position/);
+  act(() => phone.standIns.map.getProps().onPinChange?.(PIN));
+  await advanceTime(0);
+
+  await pressControl('Back');
+  await pressControl('Back to the map');
+  await pressControl('Use this position');
+  await pressControl('Save sighting');
+
+  expect(listEntries(phone)).toMatchObject([PIN]);
+});
+
+test('leaving an untouched map asks nothing', async () => {
+  await openFormWithoutFix();
+  await pressControl(/^Position/);
+
+  await pressControl('Back');
+
+  expect(screen.queryByText('Use this position')).not.toBeOnTheScreen();
+});
+
 test('with permission denied, coordinates can be typed', async () => {
   const phone = await renderApp(KELP_BASS_FORM_URL, {
     arrange: ({ location }) => (location.permission = 'denied'),

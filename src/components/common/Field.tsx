@@ -13,6 +13,19 @@ export interface FieldProps {
   style?: StyleProp<ViewStyle>;
 }
 
+export function FieldError({ error }: Pick<FieldProps, 'error'>): ReactElement | null {
+  return error === undefined ? null : (
+    <AppText
+      role="alert"
+      variant="captionStrong"
+      color={tones.danger.foreground}
+      style={styles.text}
+    >
+      {error}
+    </AppText>
+  );
+}
+
 /** The label above an input, and its error or hint below. */
 export function Field({
   label,
@@ -35,16 +48,7 @@ export function Field({
         </AppText>
       )}
       {children}
-      {error !== undefined && (
-        <AppText
-          role="alert"
-          variant="captionStrong"
-          color={tones.danger.foreground}
-          style={styles.text}
-        >
-          {error}
-        </AppText>
-      )}
+      <FieldError error={error} />
       {error === undefined && hint !== undefined && (
         <AppText variant="caption" color={colors.textSecondary} style={styles.text}>
           {hint}

@@ -14,6 +14,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   isLabelHidden?: boolean;
   /** With `multiline`, starts one line high and grows with the text. */
   isCompact?: boolean;
+  /** Marks the frame while the caller shows the error elsewhere. */
+  isInvalid?: boolean;
   icon?: Icon;
   unit?: string;
   trailing?: ReactNode;
@@ -26,6 +28,7 @@ export function TextField({
   isRequired,
   hint,
   error,
+  isInvalid = error !== undefined,
   style,
   icon: LeadingIcon,
   unit,
@@ -43,9 +46,7 @@ export function TextField({
       error={error}
       style={style}
     >
-      <View
-        style={[styles.frame, isFocused && styles.focused, error !== undefined && styles.invalid]}
-      >
+      <View style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid]}>
         {LeadingIcon && <LeadingIcon size={20} color={colors.textSecondary} />}
         <TextInput
           aria-label={label}

@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { FullScreenModal } from '@/components/common/FullScreenModal';
 import { Notice } from '@/components/common/Notice';
 import { ScreenFooter } from '@/components/common/ScreenFooter';
@@ -47,32 +48,57 @@ export function LocationPicker({
   onConfirm,
   onDismiss,
 }: LocationPickerProps): ReactElement {
+  const [isEdited, setIsEdited] = useState(false);
+  const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
   useEffect(() => Keyboard.dismiss(), []);
   return (
-    <FullScreenModal title={title} isScrollable={false} onDismiss={onDismiss}>
-      <PickerContent
-        initialLocation={initialLocation}
-        defaultBounds={defaultBounds}
-        onConfirm={(location) => {
-          onDismiss();
-          onConfirm(location);
-        }}
-      />
-    </FullScreenModal>
+    <>
+      <FullScreenModal
+        title={title}
+        isScrollable={false}
+        onDismiss={isEdited ? () => setIsAskingToDiscard(true) : onDismiss}
+      >
+        <PickerContent
+          initialLocation={initialLocation}
+          defaultBounds={defaultBounds}
+          onEdit={() => setIsEdited(true)}
+          onConfirm={(location) => {
+            onDismiss();
+            onConfirm(location);
+          }}
+        />
+      </FullScreenModal>
+      {isAskingToDiscard && (
+        <ConfirmDialog
+          title="Discard this position?"
+          message="To keep it, go back to the map and tap “Use this position”."
+          confirmLabel="Discard"
+          cancelLabel="Back to the map"
+          isDestructive
+          onConfirm={onDismiss}
+          onCancel={() => setIsAskingToDiscard(false)}
+        />
+      )}
+    </>
   );
+}
+
+interface PickerContentProps extends Omit<LocationPickerProps, 'title' | 'onDismiss'> {
+  onEdit: () => void;
 }
 
 /** Holds the typed text inside the portal, because a portal passes props on one render late. */
 function PickerContent({
   initialLocation,
   defaultBounds,
+  onEdit,
   onConfirm,
-}: Pick<LocationPickerProps, 'initialLocation' | 'defaultBounds' | 'onConfirm'>): ReactElement {
+}: PickerContentProps): ReactElement {
   const { adapters, position, toasts } = useServices();
   const { diary } = useAccount();
   const { MapView, system } = adapters;
   const mapRef = useRef<MapHandle>(null);
-  const { pin, texts, errors, placePin, typeDegrees } = usePinInput(initialLocation);
+  const { pin, texts, errors, placePin, typeDegrees } = usePinInput(initialLocation, onEdit);
   const [areErrorsShown, setAreErrorsShown] = useState(false);
   const [isAwaitingFix, setIsAwaitingFix] = useState(false);
   const allZones = useZones();
@@ -148,7 +174,7 @@ function PickerContent({
           <Notice
             tone="warning"
             icon={GpsSlashIcon}
-            message="Location is off for Shoalbook. Turn it on, or place the pin yourself."
+            message="Location is off for Shoalbook."
             action={{
               label: 'Open Settings',
               onPress: () => system.openSettings().catch(toasts.showError),

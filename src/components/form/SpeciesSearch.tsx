@@ -11,14 +11,13 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { FullScreenModal } from '@/components/common/FullScreenModal';
 import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
-import { ScreenFooter } from '@/components/common/ScreenFooter';
 import { TextField } from '@/components/common/TextField';
 import { Touchable } from '@/components/common/Touchable';
 import { useSpeciesSearch } from '@/hooks/form/useSpeciesSearch';
 import { useAccount } from '@/hooks/useAccount';
 import type { SpeciesReference } from '@/lib/species';
 import { MAX_SPECIES_TEXT_LENGTH } from '@/lib/speciesSearch';
-import { colors, sizes, spacing } from '@/theme';
+import { colors, radii, sizes, spacing } from '@/theme';
 
 import { SpeciesSummary } from './SpeciesSummary';
 
@@ -67,7 +66,24 @@ function SearchContent({
   const { results, isTableMissing } = useSpeciesSearch(query, allowsFreeText);
   const text = query.trim();
 
-  const offersFreeText = allowsFreeText && text !== '';
+  const freeTextRow =
+    allowsFreeText && text !== '' ? (
+      <View style={styles.freeText}>
+        <ListRow
+          title={`Use “${text}”`}
+          subtitle="Match it to a species later"
+          icon={PencilSimpleIcon}
+          tone="info"
+          onPress={() => onSelect({ speciesId: null, speciesText: text })}
+        />
+      </View>
+    ) : null;
+  const heading =
+    text === '' ? (
+      <AppText variant="captionStrong" color={colors.textSecondary} style={styles.heading}>
+        Your species
+      </AppText>
+    ) : null;
 
   return (
     <>
@@ -104,13 +120,9 @@ function SearchContent({
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ ...styles.list, paddingBottom: insets.bottom + spacing.md }}
-        ListHeaderComponent={
-          text === '' && results.length > 0 ? (
-            <AppText variant="captionStrong" color={colors.textSecondary} style={styles.heading}>
-              Your species
-            </AppText>
-          ) : null
-        }
+        // Free text follows the matches. Without any, it leads, so that the keyboard cannot hide it.
+        ListHeaderComponent={results.length > 0 ? heading : freeTextRow}
+        ListFooterComponent={results.length > 0 ? freeTextRow : null}
         renderItem={({ item: { reference, label, otherName } }) => (
           <Touchable aria-label={label.name} onPress={() => onSelect(reference)} style={styles.row}>
             <SpeciesSummary label={label} otherName={otherName} />
@@ -124,17 +136,6 @@ function SearchContent({
           />
         }
       />
-      {offersFreeText && (
-        <ScreenFooter>
-          <ListRow
-            title={`Use “${text}”`}
-            subtitle="Match it to a species later"
-            icon={PencilSimpleIcon}
-            tone="info"
-            onPress={() => onSelect({ speciesId: null, speciesText: text })}
-          />
-        </ScreenFooter>
-      )}
     </>
   );
 }
@@ -195,5 +196,10 @@ const styles = StyleSheet.create({
   clear: { marginRight: -spacing.sm },
   list: { paddingHorizontal: sizes.screenMargin },
   heading: { paddingTop: spacing.sm, paddingBottom: spacing.xxs },
+  freeText: {
+    marginTop: spacing.xs,
+    borderRadius: radii.input,
+    backgroundColor: colors.background,
+  },
   row: { flexDirection: 'row', paddingVertical: spacing.xs },
 });

@@ -19,8 +19,8 @@ function formatTexts(coordinates: Coordinates | null): Record<Axis, string> {
   return { lat: coordinates?.lat.toFixed(5) ?? '', lng: coordinates?.lng.toFixed(5) ?? '' };
 }
 
-/** Keeps a pin and its typed coordinates in step. */
-export function usePinInput(initialLocation: FormLocation | null): PinInput {
+/** Keeps a pin and its typed coordinates in step. `onEdit` is called whenever either changes. */
+export function usePinInput(initialLocation: FormLocation | null, onEdit: () => void): PinInput {
   const [texts, setTexts] = useState(formatTexts(initialLocation));
   // Until the user types, the pin keeps its full precision and its accuracy.
   const [placedPin, setPlacedPin] = useState(initialLocation);
@@ -47,10 +47,12 @@ export function usePinInput(initialLocation: FormLocation | null): PinInput {
     placePin: (location) => {
       setPlacedPin({ accuracyM: null, ...location, isPinned: true });
       setTexts(formatTexts(location));
+      onEdit();
     },
     typeDegrees: (axis, text) => {
       setPlacedPin(null);
       setTexts((current) => ({ ...current, [axis]: text }));
+      onEdit();
     },
   };
 }
