@@ -32,10 +32,31 @@ test('an empty diary', async ({ page, signIn, captureScreen }) => {
   await captureScreen('diary-empty');
 });
 
-test('a diary that is being restored', async ({ page, signIn, captureScreen }) => {
+test('a diary whose first pull has not ended', async ({ page, signIn, captureScreen }) => {
   await page.route(/\/sync\/entries/, () => {});
   await signIn('fresh', { url: '/diary' });
-  await expect(page.getByText('Restoring your diary')).toBeVisible();
+  await expect(page.getByText(/^Checking for earlier entries/)).toBeVisible();
+  await captureScreen('diary-loading');
+});
+
+test('a diary whose first pull failed', async ({ page, signIn, captureScreen }) => {
+  await page.route(/\/sync\/entries/, (route) =>
+    route.fulfill({ status: 503, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await signIn('fresh', { url: '/diary' });
+  await expect(page.getByText('Earlier entries may be missing')).toBeVisible();
+  await captureScreen('diary-error');
+});
+
+test('a diary that is being restored', async ({ page, signIn, captureScreen }) => {
+  await page.route(/\/sync\/entries/, (route) => {
+    const url = route.request().url();
+    return url.includes('cursor=')
+      ? undefined
+      : route.continue({ url: url.replace(/limit=\d+/, 'limit=100') });
+  });
+  await signIn('fisher', { url: '/diary' });
+  await expect(page.getByRole('progressbar', { name: 'Restoring your diary' })).toBeVisible();
   await captureScreen('diary-restoring');
 });
 
@@ -49,7 +70,7 @@ test('photos that are being restored', async ({ page, signIn, captureScreen }) =
 
 test('a new phone without signal', async ({ page, signIn, captureScreen }) => {
   await signIn('fresh', { url: '/diary', isOffline: true });
-  await expect(page.getByText('Waiting for signal')).toBeVisible();
+  await expect(page.getByText(/^You can log with no signal/)).toBeVisible();
   await captureScreen('diary-offline');
 });
 

@@ -1,60 +1,31 @@
-import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/common/EmptyState';
-import { SkeletonList } from '@/components/common/SkeletonList';
 import type { DiaryView } from '@/hooks/diary/useDiaryView';
 import type { Restore } from '@/hooks/diary/useRestore';
-import { sizes, spacing } from '@/theme';
 
-import { RestoreNotice } from './RestoreNotices';
+/** Until the first pull ends, the phone cannot tell a new account from one with earlier entries. */
+const EMPTY_MESSAGES: Record<Restore['status'], string> = {
+  finished: 'Log your first sighting or catch. It saves on your phone, even with no signal.',
+  running: 'Checking for earlier entries. You can log a new one now.',
+  offline: 'You can log with no signal. Any earlier entries appear once you’re online.',
+  failed: 'You can still log new ones.',
+};
 
 interface EmptyDiaryProps {
   restore: Restore;
   onLog: () => void;
 }
 
-/** Only a finished restore shows that the diary is really empty. */
 export function EmptyDiary({ restore, onLog }: EmptyDiaryProps): ReactElement {
-  if (restore.status === 'finished') {
-    return (
-      <EmptyState
-        illustration="turtle"
-        title="No entries yet"
-        message="Log your first sighting or catch. It saves on your phone, even with no signal."
-        action={{ label: 'Log', icon: PlusIcon, onPress: onLog }}
-      />
-    );
-  }
-  if (restore.status === 'running') {
-    return (
-      <View style={styles.loading}>
-        <RestoreNotice restore={restore} entryCount={0} />
-        <SkeletonList />
-      </View>
-    );
-  }
-  const isOffline = restore.status === 'offline';
   return (
-    <View style={styles.paused}>
-      <EmptyState
-        illustration={isOffline ? 'seabird' : 'crustacean'}
-        title={isOffline ? 'Waiting for signal' : 'Your diary didn’t load'}
-        message={
-          isOffline
-            ? 'Earlier entries appear once you’re online. You can log new ones now.'
-            : 'Shoalbook is having trouble right now. You can still log new entries.'
-        }
-        action={{
-          label: 'Try again',
-          icon: ArrowClockwiseIcon,
-          variant: 'secondary',
-          onPress: restore.retry,
-        }}
-      />
-    </View>
+    <EmptyState
+      illustration="turtle"
+      title="No entries yet"
+      message={EMPTY_MESSAGES[restore.status]}
+      action={{ label: 'Log', icon: PlusIcon, onPress: onLog }}
+    />
   );
 }
 
@@ -73,8 +44,3 @@ export function NoMatches({ tab, onClear }: NoMatchesProps): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  loading: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin },
-  paused: { flexGrow: 1, paddingBottom: sizes.button },
-});

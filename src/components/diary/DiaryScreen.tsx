@@ -67,7 +67,7 @@ export function DiaryScreen(): ReactElement {
       </DiaryHeader>
       <View style={styles.controls}>
         <SessionExpiredNotice />
-        {hasEntries && <RestoreNotice restore={restore} entryCount={index.entries.length} />}
+        <RestoreNotice restore={restore} />
         <PhotoRestoreCard />
         <UnsentNotices />
         {hasEntries && view.tab === 'entries' && (
@@ -103,9 +103,7 @@ export function DiaryScreen(): ReactElement {
         }
         onMatch={(speciesKey) => setTotalToMatch(index.totalsBySpeciesKey.get(speciesKey) ?? null)}
       />
-      {(rows.length > 0 || (!hasEntries && restore.status !== 'finished')) && (
-        <FloatingButton label="Log" icon={PlusIcon} onPress={openNewEntry} />
-      )}
+      {rows.length > 0 && <FloatingButton label="Log" icon={PlusIcon} onPress={openNewEntry} />}
       <MatchSpeciesFlow
         total={totalToMatch}
         onMatched={followMatchedSpecies}

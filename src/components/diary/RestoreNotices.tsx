@@ -1,4 +1,3 @@
-import { CloudArrowDownIcon } from 'phosphor-react-native/src/icons/CloudArrowDown';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -9,30 +8,41 @@ import { Notice } from '@/components/common/Notice';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import type { Restore } from '@/hooks/diary/useRestore';
 import { useAccount } from '@/hooks/useAccount';
-import { formatCount, formatNumber } from '@/lib/formatting';
+import { formatNumber } from '@/lib/formatting';
 import { colors } from '@/theme';
 
-interface RestoreNoticeProps {
-  restore: Restore;
-  entryCount: number;
+interface ProgressCardProps {
+  title: string;
+  /** From 0 to 1. */
+  progress: number;
+  progressText: string;
 }
 
-export function RestoreNotice({ restore, entryCount }: RestoreNoticeProps): ReactElement | null {
-  if (restore.status === 'finished') {
+function ProgressCard({ title, progress, progressText }: ProgressCardProps): ReactElement {
+  return (
+    <Card
+      title={title}
+      accessory={
+        <AppText variant="caption" color={colors.textSecondary}>
+          {progressText}
+        </AppText>
+      }
+    >
+      <ProgressBar progress={progress} accessibilityLabel={title} />
+    </Card>
+  );
+}
+
+/** Silent while a new account waits for its first pull, since there may be nothing to restore. */
+export function RestoreNotice({ restore }: { restore: Restore }): ReactElement | null {
+  const { status, progress } = restore;
+  if (status === 'finished' || (progress === null && status !== 'failed')) {
     return null;
   }
-  if (restore.status === 'running') {
+  if (status === 'running' && progress !== null) {
+    const progressText = `${Math.floor(progress * 100)}%`;
     return (
-      <Notice
-        tone="info"
-        icon={CloudArrowDownIcon}
-        title="Restoring your diary"
-        message={
-          entryCount > 0
-            ? `${formatCount(entryCount, 'entry', 'entries')} so far`
-            : 'Looking for your earlier entries'
-        }
-      />
+      <ProgressCard title="Restoring your diary" progress={progress} progressText={progressText} />
     );
   }
   return (
@@ -41,7 +51,7 @@ export function RestoreNotice({ restore, entryCount }: RestoreNoticeProps): Reac
       icon={CloudSlashIcon}
       title="Earlier entries may be missing"
       message={
-        restore.status === 'offline'
+        status === 'offline'
           ? 'Restoring carries on when you have signal.'
           : 'Restoring stopped, and will try again soon.'
       }
@@ -57,15 +67,10 @@ export function PhotoRestoreCard(): ReactElement | null {
   }
   const { finishedCount, totalCount } = progress;
   return (
-    <Card
+    <ProgressCard
       title="Restoring photos"
-      accessory={
-        <AppText variant="caption" color={colors.textSecondary}>
-          {`${formatNumber(finishedCount)} of ${formatNumber(totalCount)}`}
-        </AppText>
-      }
-    >
-      <ProgressBar progress={finishedCount / totalCount} accessibilityLabel="Photos restored" />
-    </Card>
+      progress={finishedCount / totalCount}
+      progressText={`${formatNumber(finishedCount)} of ${formatNumber(totalCount)}`}
+    />
   );
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { DiaryRecord } from '@/lib/entry';
 import type { ApiClient } from '@/services/api/client';
@@ -13,6 +14,8 @@ export const pullStateSchema = z.object({
   cursor: z.string().nullable(),
   /** Whether this phone has pulled to the end once. */
   isRestored: z.boolean(),
+  /** How many of the server's entries and tombstones follow `cursor`. */
+  remainingCount: z.number().default(0),
 });
 
 export type PullState = z.infer<typeof pullStateSchema>;
@@ -24,6 +27,13 @@ interface EntryChannelOptions {
   onPulled: () => void;
 }
 
+function isSameRecord(first: DiaryRecord, second: DiaryRecord): boolean {
+  return (
+    shallow({ ...first, photos: null }, { ...second, photos: null }) &&
+    shallow(first.photos, second.photos)
+  );
+}
+
 export function createEntryChannel({
   client,
   collection,
@@ -32,7 +42,7 @@ export function createEntryChannel({
 }: EntryChannelOptions): OutboxChannel<DiaryRecord> {
   /** Resolves to whether more pages follow. The cursor moves only after the page is stored. */
   async function pullPage(): Promise<boolean> {
-    const { entries, cursor, hasMore } = await fetchEntryPage(
+    const { entries, cursor, hasMore, remainingCount } = await fetchEntryPage(
       client,
       pullState.store.getState().cursor,
     );
@@ -40,15 +50,18 @@ export function createEntryChannel({
     await collection.update(entriesById.keys(), (current, id) => {
       const serverEntry = entriesById.get(id);
       // An unsent version stays: its push decides, and a `stale` result brings in the server's.
-      return !serverEntry || current?.delivery
-        ? current
-        : convertToDiaryRecord(serverEntry, current);
+      if (!serverEntry || current?.delivery) {
+        return current;
+      }
+      const next = convertToDiaryRecord(serverEntry, current);
+      // Every push comes back in the next pull, which then needs no write and no render.
+      return current && next && isSameRecord(current, next) ? current : next;
     });
     await pullState.update((current) => {
       const isRestored = current.isRestored || !hasMore;
       return cursor === current.cursor && isRestored === current.isRestored
         ? current
-        : { cursor, isRestored };
+        : { cursor, isRestored, remainingCount };
     });
     return hasMore;
   }

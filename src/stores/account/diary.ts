@@ -72,7 +72,7 @@ export async function openDiary({
     storage,
     key: 'entryPullState',
     schema: pullStateSchema,
-    defaultValue: { cursor: null, isRestored: false },
+    defaultValue: { cursor: null, isRestored: false, remainingCount: 0 },
   });
   const photoProgress = createStore<DownloadProgress | null>(() => null);
   const photoTask = createRetryingTask({
@@ -128,9 +128,13 @@ export async function openDiary({
         return tombstone;
       });
       return () =>
-        updateAndSync([id], (current) =>
-          entry && !entry.deleted ? createVersion(entry, current ?? tombstone) : current,
-        );
+        updateAndSync([id], (current) => {
+          // Another phone's newer edit may have brought the entry back already.
+          const isDeleted = !current || current.deleted;
+          return isDeleted && entry && !entry.deleted
+            ? createVersion(entry, current ?? tombstone)
+            : current;
+        });
     },
     matchSpecies: (speciesKey, speciesId) => {
       const ids = listEntries()
