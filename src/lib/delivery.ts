@@ -5,6 +5,7 @@ import { photoSchema } from './photo';
 
 const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
 const HOURLY_DELAY_MS = 3_600_000;
+const MAX_POSTPONEMENT_MS = 24 * HOURLY_DELAY_MS;
 const MAX_FAILURE_COUNT = 5;
 
 const refusalSchema = z.object({ code: z.string(), field: z.string().nullable() });
@@ -54,6 +55,12 @@ export function countFailure(delivery: PendingDelivery, now: number): PendingDel
   };
 }
 
+/** A wait longer than any that the outbox sets means that the phone's clock has since gone back. */
+function isWaitOver({ nextAttemptAt, refusal }: PendingDelivery, now: number): boolean {
+  const waitMs = nextAttemptAt - now;
+  return waitMs <= 0 || waitMs > (refusal ? MAX_POSTPONEMENT_MS : HOURLY_DELAY_MS);
+}
+
 /** A reconnect gives a new attempt to everything that the server has not rejected. */
 export function isDeliveryDue(
   delivery: PendingDelivery | null,
@@ -63,7 +70,7 @@ export function isDeliveryDue(
   if (!delivery || delivery.state === 'rejected') {
     return false;
   }
-  return isReconnect || (delivery.state === 'local' && delivery.nextAttemptAt <= now);
+  return isReconnect || (delivery.state === 'local' && isWaitOver(delivery, now));
 }
 
 export function getSyncState({ delivery }: OutboxRecord, isInFlight: boolean): SyncState {

@@ -2,7 +2,7 @@
  * Pickers and date-fns work in the phone's time zone. A "wall clock" is the `Date` that reads there
  * as the entry's time reads at the entry's own UTC offset.
  */
-import { format, isSameMinute, min, parseISO, subYears } from 'date-fns';
+import { format, isSameMinute, max, min, parseISO, subYears } from 'date-fns';
 import { z } from 'zod';
 
 import { getLocalDateTime, getPhoneUtcOffsetMinutes } from './entry';
@@ -38,13 +38,13 @@ export function applyPickedTime(wallClock: Date, savedTime: EntryTime | null): E
   return { observedAt, utcOffsetMinutes };
 }
 
-/** In wall-clock dates. It includes `savedTime`, so that the picker never moves an old entry. */
+/** In wall-clock dates. It includes `savedTime`, so that the picker never moves a saved entry. */
 export function getPickerRange(
   now: Date,
   savedTime: EntryTime | null,
 ): { minimumDate: Date; maximumDate: Date } {
   const maximumDate = savedTime
-    ? getWallClock({ ...savedTime, observedAt: now.toISOString() })
+    ? max([getWallClock({ ...savedTime, observedAt: now.toISOString() }), getWallClock(savedTime)])
     : now;
   const oldestDate = subYears(maximumDate, MAX_ENTRY_AGE_YEARS);
   const minimumDate = savedTime ? min([oldestDate, getWallClock(savedTime)]) : oldestDate;

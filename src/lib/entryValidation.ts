@@ -65,8 +65,8 @@ const locationSchema = z
   );
 
 /**
- * Reads the clock each time it parses. The age limit skips `savedObservedAt`, so that an old entry
- * stays editable.
+ * Reads the clock each time it parses. The time limits skip `savedObservedAt`, so that an entry
+ * stays editable when it is old, and on a phone whose clock is behind it.
  */
 export function createEntrySchema(
   savedObservedAt: string | null,
@@ -79,6 +79,7 @@ export function createEntrySchema(
       .transform((time) => time ?? createEntryTime(new Date()))
       .refine(
         ({ observedAt }) =>
+          observedAt === savedObservedAt ||
           new Date(observedAt) <= addMinutes(new Date(), FUTURE_TOLERANCE_MINUTES),
         'The time can’t be in the future',
       )

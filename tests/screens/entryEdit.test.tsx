@@ -97,3 +97,13 @@ test('an unknown entry says so', async () => {
   await renderApp('/entries/unknown');
   expect(screen.getByText('This entry isn’t here')).toBeOnTheScreen();
 });
+
+test('an entry stays editable on a phone whose clock is behind its time', async () => {
+  const phone = await openSavedEntry();
+  jest.setSystemTime(Date.now() - 3_600_000);
+
+  await typeText('Note', 'By the kelp');
+  await pressControl('Save changes');
+
+  expect(listEntries(phone)).toMatchObject([{ note: 'By the kelp' }]);
+});

@@ -53,12 +53,13 @@ export function useEntryForm(
     const storedDraft = draft.restoredValues;
     // A kill between the save and the draft's deletion leaves the draft of a saved entry.
     const isDraftSaved = !savedEntry && entries.some(({ id }) => id === storedDraft?.values.id);
+    const isTimeRefused = savedEntry?.delivery?.refusal?.field === 'observedAt';
     return {
       initialValues: savedEntry
         ? convertToFormValues(savedEntry)
         : createNewValues(system.createId(), entries, initialSpecies),
       restoredValues: storedDraft && !isDraftSaved ? restoreDraftValues(storedDraft) : undefined,
-      schema: createEntrySchema(savedEntry?.observedAt ?? null),
+      schema: createEntrySchema(savedEntry && !isTimeRefused ? savedEntry.observedAt : null),
     };
   });
 

@@ -34,6 +34,23 @@ test('a photo that times out does not delay an entry without photos', async () =
   expect(getEntry(phone, id).delivery).toBeNull();
 });
 
+test('deleting an entry stops the upload of its remaining photos', async () => {
+  const phone = await createTestPhone();
+  const { diary, outbox } = phone.account;
+  const content = createEntryContent({
+    photos: [await createPhoto(phone), await createPhoto(phone)],
+  });
+  const releaseReplies = phone.server.holdReplies(UPLOAD);
+  await diary.saveEntry(content);
+  await new Promise(setImmediate);
+
+  await diary.deleteEntry(content.id);
+  releaseReplies();
+  await outbox.syncDueRecords();
+
+  expect(phone.server.listRequests(UPLOAD)).toHaveLength(1);
+});
+
 test('a retry skips photos that were uploaded, also after a restart', async () => {
   const phone = await createTestPhone();
   phone.server.setFault({ kind: 'unreachable', route: PUSH });

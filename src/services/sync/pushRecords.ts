@@ -29,7 +29,11 @@ async function uploadPhotos(
   record: OutboxRecord,
 ): Promise<SendResult<never> | null> {
   for (const { fileName, key: existingKey } of record.photos) {
-    if (existingKey !== null || fileName === null) {
+    // The user may have removed the photo or its record during the previous upload.
+    const isRemoved = !channel.collection
+      .getRecord(record.id)
+      ?.photos.some((photo) => photo.fileName === fileName);
+    if (existingKey !== null || fileName === null || isRemoved) {
       continue;
     }
     if (!photoDirectory.hasFile(fileName)) {
