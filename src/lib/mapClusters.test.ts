@@ -1,4 +1,9 @@
-import { createMarkerIndex, getExpandedViewport, selectVisibleMarkers } from './mapClusters';
+import {
+  createMarkerIndex,
+  getExpandedViewport,
+  listClusterMarkers,
+  selectVisibleMarkers,
+} from './mapClusters';
 import { fitViewport } from './mapViewport';
 
 const size = { width: 430, height: 932 };
@@ -14,6 +19,20 @@ test('10,000 markers give fewer than 150 to mount at every zoom', () => {
     const { markers, clusters } = selectVisibleMarkers(index, { ...viewport, zoom });
     expect(markers.length + clusters.length).toBeLessThan(150);
   }
+});
+
+test('a cluster still lists its markers after another zoom level was shown', () => {
+  const markers = [
+    { lat: 0, lng: 0 },
+    { lat: 0.01, lng: 0.01 },
+    { lat: 1, lng: 0.5 },
+  ];
+  const index = createMarkerIndex(markers);
+  const [cluster] = selectVisibleMarkers(index, viewport).clusters;
+
+  selectVisibleMarkers(index, { ...viewport, zoom: 3 });
+
+  expect(new Set(listClusterMarkers(index, cluster.id))).toEqual(new Set(markers.slice(0, 2)));
 });
 
 test('markers on both sides of 180° are in view, and others are not', () => {

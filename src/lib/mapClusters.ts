@@ -1,5 +1,5 @@
 import { extent } from 'd3-array';
-import Supercluster from 'supercluster';
+import Supercluster, { type PointFeature } from 'supercluster';
 
 import type { Coordinates } from './coordinates';
 import {
@@ -12,10 +12,14 @@ import {
   type Viewport,
 } from './mapViewport';
 
-export type MarkerIndex<Marker> = Supercluster<{ marker: Marker }>;
+export interface MarkerIndex<Marker> {
+  /** The clusters of `zoom`, which is a whole number. */
+  getLevel(zoom: number): Supercluster<{ marker: Marker }>;
+}
 
 export interface Cluster extends Coordinates {
-  id: number;
+  /** The zoom level and the cluster's ID within it, as `12/345`. */
+  id: string;
   count: number;
 }
 
@@ -25,20 +29,32 @@ const VIEW_MARGIN_PX = 48;
 /** The share of the view that a tapped cluster's markers spread over; the rest is under controls. */
 const EXPANDED_VIEW_SHARE = 0.55;
 
+/** Clusters a zoom level when it is first shown: all levels at once cost ten times as much. */
 export function createMarkerIndex<Marker extends Coordinates>(
   markers: readonly Marker[],
 ): MarkerIndex<Marker> {
-  return new Supercluster<{ marker: Marker }>({
-    radius: CLUSTER_RADIUS_PX,
-    extent: TILE_SIZE,
-    maxZoom: MAX_ZOOM,
-  }).load(
-    markers.map((marker) => ({
-      type: 'Feature',
-      properties: { marker },
-      geometry: { type: 'Point', coordinates: [marker.lng, marker.lat] },
-    })),
-  );
+  const points = markers.map((marker): PointFeature<{ marker: Marker }> => ({
+    type: 'Feature',
+    properties: { marker },
+    geometry: { type: 'Point', coordinates: [marker.lng, marker.lat] },
+  }));
+  const levelsByZoom = new Map<number, Supercluster<{ marker: Marker }>>();
+
+  function getLevel(zoom: number): Supercluster<{ marker: Marker }> {
+    const level =
+      levelsByZoom.get(zoom) ??
+      new Supercluster<{ marker: Marker }>({
+        radius: CLUSTER_RADIUS_PX,
+        extent: TILE_SIZE,
+        minZoom: zoom,
+        // Merging the clusters of the next level, not the points, keeps the discs from overlapping.
+        maxZoom: zoom + 1,
+      }).load(points);
+    levelsByZoom.set(zoom, level);
+    return level;
+  }
+
+  return { getLevel };
 }
 
 /** The single markers and the clusters in view, at most `MAX_MOUNTED_MARKERS` together. */
@@ -48,10 +64,10 @@ export function selectVisibleMarkers<Marker>(
 ): { markers: Marker[]; clusters: Cluster[] } {
   const bounds = getViewportBounds(viewport, VIEW_MARGIN_PX);
   let zoom = Math.round(viewport.zoom);
-  let features = index.getClusters([...bounds], zoom);
+  let features = index.getLevel(zoom).getClusters([...bounds], zoom);
   while (features.length > MAX_MOUNTED_MARKERS && zoom > 0) {
     zoom -= 1;
-    features = index.getClusters([...bounds], zoom);
+    features = index.getLevel(zoom).getClusters([...bounds], zoom);
   }
 
   const markers: Marker[] = [];
@@ -59,7 +75,8 @@ export function selectVisibleMarkers<Marker>(
   for (const { properties, geometry } of features) {
     if ('cluster' in properties) {
       const [lng, lat] = geometry.coordinates as [number, number];
-      clusters.push({ id: properties.cluster_id, count: properties.point_count, lat, lng });
+      const id = `${zoom}/${properties.cluster_id}`;
+      clusters.push({ id, count: properties.point_count, lat, lng });
     } else {
       markers.push(properties.marker);
     }
@@ -69,9 +86,14 @@ export function selectVisibleMarkers<Marker>(
 
 export function listClusterMarkers<Marker>(
   index: MarkerIndex<Marker>,
-  clusterId: number,
+  clusterId: Cluster['id'],
+  limit = Infinity,
 ): Marker[] {
-  return index.getLeaves(clusterId, Infinity).map((leaf) => leaf.properties.marker);
+  const [zoom, idInLevel] = clusterId.split('/').map(Number) as [number, number];
+  return index
+    .getLevel(zoom)
+    .getLeaves(idInLevel, limit)
+    .map((leaf) => leaf.properties.marker);
 }
 
 /** The viewport that spreads a cluster's markers out, or `null` if no zoom can separate them. */

@@ -9,7 +9,7 @@ import { createStoredValue } from '@/services/storage/storedValue';
 
 const MAX_AGE_MS = 7 * 24 * 3_600_000;
 
-const cacheSchema = z.object({ fetchedAt: z.number(), species: z.array(speciesSchema) });
+const cacheSchema = z.compile(z.object({ fetchedAt: z.number(), species: z.array(speciesSchema) }));
 
 export interface SpeciesCatalog {
   store: StoreApi<{ fetchedAt: number; species: Species[] }>;

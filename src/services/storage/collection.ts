@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { insertSorted, removeSorted, createDescendingComparator } from '@/lib/sortedArray';
+import {
+  createDescendingComparator,
+  insertSorted,
+  removeSorted,
+  sortDescending,
+} from '@/lib/sortedArray';
 import type { KeyValueStorage } from '@/services/device/storage';
 
 import { createSerialQueue } from './serialQueue';
@@ -54,7 +59,8 @@ export async function openCollection<Item extends { id: string }>({
   schema,
   getSortKey,
 }: CollectionOptions<Item>): Promise<Collection<Item>> {
-  const bucketSchema = z.array(schema);
+  // Compiled once, it validates thousands of records several times faster on an interpreter.
+  const bucketSchema = z.compile(z.array(schema));
   const bucketKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(`${name}/`));
   const buckets = new Map<string, readonly Item[]>();
   for (const [key, text] of await storage.multiGet(bucketKeys)) {
@@ -66,7 +72,7 @@ export async function openCollection<Item extends { id: string }>({
 
   const compareRecords = createDescendingComparator(getSortKey);
   const store = createStore<readonly Item[]>(() =>
-    [...buckets.values()].flat().sort(compareRecords),
+    sortDescending([...buckets.values()].flat(), getSortKey),
   );
   const enqueue = createSerialQueue();
 

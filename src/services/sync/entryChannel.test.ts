@@ -27,6 +27,17 @@ test('a new phone restores every page of the diary', async () => {
   expect(phone.account.diary.listEntries()).toHaveLength(2500);
 });
 
+test('pulling an entry that the phone already has changes no record', async () => {
+  const phone = await createTestPhone({ server: await createServerWithPhotos(1) });
+  await phone.account.diary.photoTask.requestRun();
+  const entries = phone.account.diary.listEntries();
+
+  phone.server.entries.putEntry(phone.server.entries.listEntries()[0]);
+  await phone.account.syncEverything();
+
+  expect(phone.account.diary.listEntries()).toBe(entries);
+});
+
 test('a restore that was cut off resumes at its cursor', async () => {
   const server = createServerWithEntries(1500);
   const releaseReplies = server.holdReplies(PULL);

@@ -57,7 +57,8 @@ export async function readZoneIndex(storage: KeyValueStorage): Promise<ZoneIndex
   if (!manifest) {
     return null;
   }
-  const boxes = await readChunkedValue(storage, manifest.boxList, z.array(zoneBoxSchema));
+  const boxListSchema = z.compile(z.array(zoneBoxSchema));
+  const boxes = await readChunkedValue(storage, manifest.boxList, boxListSchema);
   return { manifest, boxes };
 }
 
@@ -66,7 +67,8 @@ export async function readZoneCache(storage: KeyValueStorage): Promise<ZoneCache
   if (!index) {
     return null;
   }
-  const zones = await readChunkedValue(storage, index.manifest.zoneList, z.array(zoneSchema));
+  const zoneListSchema = z.compile(z.array(zoneSchema));
+  const zones = await readChunkedValue(storage, index.manifest.zoneList, zoneListSchema);
   return { ...index, zones };
 }
 
