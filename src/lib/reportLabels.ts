@@ -1,7 +1,7 @@
 import { formatShortDate, formatTime } from './formatting';
 import type { UnsentReport, UnsentReportState } from './report';
 
-export interface UnsentReportText {
+interface UnsentReportText {
   title: string;
   message: string;
 }

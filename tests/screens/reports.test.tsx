@@ -7,13 +7,9 @@ import { createStoredReport } from '../../dev/inMemoryServer/reports';
 import { createZone } from '../../dev/inMemoryServer/zones';
 import { POSITIONS } from '../../dev/positions';
 import { createTestPhone, type TestPhone } from '../support/createTestPhone';
+import { pressButton } from '../support/pressButton';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { queueAndSyncReport, reachReportLimit } from '../support/reports';
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
-}
 
 async function chooseCategory() {
   fireEvent.press(await screen.findByRole('radio', { name: 'Pollution' }));
@@ -119,6 +115,31 @@ describe('the form', () => {
     expect(screen.getByDisplayValue('Oil on the beach')).toBeOnTheScreen();
   });
 
+  test('a reopened draft without a position does not take the phone’s', async () => {
+    const phone = await renderApp('/reports/new', {
+      arrange: ({ location }) => location.setPosition(null),
+    });
+    await chooseCategory();
+    screen.unmount();
+    phone.standIns.location.setPosition(POSITIONS.outsideZones);
+    await phone.restart();
+    await renderApp('/reports/new', { phone });
+
+    await pressButton('Send report');
+
+    expect(screen.getByText('Place a pin where it happened')).toBeOnTheScreen();
+  });
+
+  test('a report is not sent while a photo is being resized', async () => {
+    const { server, standIns } = await renderApp('/reports/new');
+    jest.spyOn(standIns.photoPicker, 'pickPhotos').mockReturnValue(new Promise(() => {}));
+    await addPhoto();
+
+    await sendReport();
+
+    expect(server.reports.listReports()).toEqual([]);
+  });
+
   test('a removed photo leaves no file', async () => {
     const { account } = await renderApp('/reports/new');
     await addPhoto();
@@ -166,11 +187,23 @@ describe('a report from a zone', () => {
     expect(screen.getByText('Place a pin where it happened')).toBeOnTheScreen();
   });
 
-  test('uses the pin placed on the map of the zone', async () => {
+  test('opens the pin picker on the zone', async () => {
+    const { standIns } = await renderZoneReport(POSITIONS.outsideZones);
+
+    await pressButton(/^Position: Place a pin in/);
+
+    const [west, south, east, north] = standIns.map.getProps().initialBounds;
+    expect((west + east) / 2).toBeCloseTo(POSITIONS.noTake.lng, 1);
+    expect((south + north) / 2).toBeCloseTo(POSITIONS.noTake.lat, 1);
+  });
+
+  test('uses the pin placed in the picker', async () => {
     const { server, standIns } = await renderZoneReport(POSITIONS.outsideZones);
     const pin = { lat: 34.06, lng: -119.56 };
-
+    await pressButton(/^Position/);
     act(() => standIns.map.getProps().onPinChange?.(pin));
+    await pressButton('Use this position');
+
     await sendReport();
 
     expect(server.reports.listReports()).toMatchObject([pin]);

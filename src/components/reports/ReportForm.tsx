@@ -1,6 +1,6 @@
 import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
-import { useCallback, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { DiscardDialog } from '@/components/common/DiscardDialog';
@@ -19,12 +19,12 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useZoneQuery } from '@/hooks/zones/useZoneQuery';
 import type { Coordinates } from '@/lib/coordinates';
 import { MAX_REPORT_DESCRIPTION_LENGTH } from '@/lib/reportForm';
-import { coversPoint } from '@/lib/zoneGeometry';
-import { spacing } from '@/theme';
+import { coversPoint, getPolygonBounds, padBounds } from '@/lib/zoneGeometry';
 
 import { CategoryField } from './CategoryField';
 import { IdentityBanner } from './IdentityBanner';
-import { ZonePinField } from './ZonePinField';
+
+const ZONE_MARGIN_SHARE = 0.15;
 
 interface ReportFormProps {
   /** The zone that the report is about. The phone's position is then used only inside it. */
@@ -41,14 +41,11 @@ export function ReportForm({ zoneId, onQueued }: ReportFormProps): ReactElement 
     [shape, zoneId],
   );
   const { scrollRef, trackFields, scrollToFirstError } = useFieldScroll();
-  const form = useReportForm({
-    acceptsFix,
-    onInvalid: scrollToFirstError,
-    onQueued,
-  });
+  const form = useReportForm({ acceptsFix, onInvalid: scrollToFirstError, onQueued });
+  const [isAddingPhotos, setIsAddingPhotos] = useState(false);
   const guard = useDiscardGuard(form.hasInput);
   const { values, errors, changeField } = form;
-  const hasZoneMap = shape !== undefined && (values.location === null || values.location.isPinned);
+  const pinPrompt = shape ? `Place a pin in ${shape.zone.name}` : 'Place a pin';
 
   return (
     <Screen
@@ -59,7 +56,11 @@ export function ReportForm({ zoneId, onQueued }: ReportFormProps): ReactElement 
       footer={
         <>
           <ErrorNotice error={form.saveError} />
-          <Button label="Send report" isBusy={form.isSubmitting} onPress={form.submitReport} />
+          <Button
+            label="Send report"
+            isBusy={form.isSubmitting || isAddingPhotos}
+            onPress={form.submitReport}
+          />
         </>
       }
     >
@@ -78,18 +79,12 @@ export function ReportForm({ zoneId, onQueued }: ReportFormProps): ReactElement 
           onChange={(category) => changeField('category', category)}
         />
       </View>
-      <View onLayout={trackFields('location', 'observedAt')} style={styles.whereAndWhen}>
-        {hasZoneMap && (
-          <ZonePinField
-            shape={shape}
-            pin={values.location}
-            onChange={(pin) => changeField('location', pin)}
-          />
-        )}
+      <View onLayout={trackFields('location', 'observedAt')}>
         <ListGroup variant="outlined">
           <LocationRow
             value={values.location}
-            placeholder={zoneId ? 'Place a pin' : undefined}
+            placeholder={zoneId || form.isRestored ? pinPrompt : undefined}
+            defaultBounds={shape && padBounds(getPolygonBounds(shape.polygons), ZONE_MARGIN_SHARE)}
             error={errors.location?.message}
             onChange={(location) => changeField('location', location)}
           />
@@ -114,12 +109,12 @@ export function ReportForm({ zoneId, onQueued }: ReportFormProps): ReactElement 
           onChangeText={(description) => changeField('description', description)}
         />
       </View>
-      <PhotoField photos={values.photos} onChange={form.changePhotos} />
+      <PhotoField
+        photos={values.photos}
+        onChange={form.changePhotos}
+        onBusyChange={setIsAddingPhotos}
+      />
       <DiscardDialog guard={guard} title="Discard this report?" onDiscard={form.discardInput} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  whereAndWhen: { gap: spacing.sm },
-});

@@ -20,7 +20,7 @@ import { useAdapters } from '../useServices';
 
 type FieldName = keyof ReportFormValues;
 
-export interface ReportFormState {
+interface ReportFormState {
   values: ReportFormValues;
   errors: FieldErrors<ReportFormValues>;
   isRestored: boolean;
@@ -69,7 +69,8 @@ export function useReportForm({
   // Held apart from the form, because `acceptsFix` changes when the zone's shape has loaded.
   const [fixLocation, setFixLocation] = useState<FormLocation | null>(null);
   useLocationFill(fixLocation, setFixLocation);
-  const isFollowingFix = !restoredValues?.location && !values.location?.isPinned;
+  // A draft may be finished at home, and that position would identify the sender.
+  const isFollowingFix = !restoredValues && !values.location?.isPinned;
   useEffect(() => {
     if (isFollowingFix) {
       const location = fixLocation && acceptsFix(fixLocation) ? fixLocation : null;

@@ -3,34 +3,30 @@ import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Card } from '@/components/common/Card';
 import { FullScreenModal } from '@/components/common/FullScreenModal';
 import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
+import { PinMap } from '@/components/common/PinMap';
 import { useCopyText } from '@/hooks/reports/useCopyText';
 import { useAdapters } from '@/hooks/useServices';
 import { useMapZones } from '@/hooks/zones/useMapZones';
 import { createBoundsAround, formatCoordinates, type Coordinates } from '@/lib/coordinates';
 import type { AdminReport } from '@/services/api/generated';
-import { colors, radii, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
+const MAP_LABEL = 'Map of the reported position';
 const MAP_RADIUS_DEGREES = 0.04;
 
-function ReportMap({
-  pin,
-  isInteractive,
-}: {
-  pin: Coordinates;
-  isInteractive: boolean;
-}): ReactElement {
+function InteractiveMap({ pin }: { pin: Coordinates }): ReactElement {
   const { MapView } = useAdapters();
   const initialBounds = createBoundsAround(pin, MAP_RADIUS_DEGREES);
   const [bounds, setBounds] = useState(initialBounds);
   const zones = useMapZones(bounds);
   return (
     <MapView
-      accessibilityLabel="Map of the reported position"
+      accessibilityLabel={MAP_LABEL}
       initialBounds={initialBounds}
-      isInteractive={isInteractive}
       zones={zones}
       pin={pin}
       onBoundsChange={setBounds}
@@ -44,9 +40,9 @@ export function ReportPlaceCard({ report }: { report: AdminReport }): ReactEleme
   const pin = { lat: report.lat, lng: report.lng };
   const placeName = report.zoneName ?? 'Outside any zone';
   return (
-    <View style={styles.card}>
-      <View style={styles.map}>
-        <ReportMap pin={pin} isInteractive={false} />
+    <Card style={styles.card}>
+      <View>
+        <PinMap pin={pin} accessibilityLabel={MAP_LABEL} />
         <View style={styles.expand}>
           <IconButton
             icon={ArrowsOutIcon}
@@ -56,35 +52,31 @@ export function ReportPlaceCard({ report }: { report: AdminReport }): ReactEleme
           />
         </View>
       </View>
-      <View style={styles.place}>
-        <ListRow
-          title={placeName}
-          subtitle={formatCoordinates(pin)}
-          trailing={
-            <IconButton
-              icon={CopyIcon}
-              label="Copy position"
-              onPress={() => copyText(formatCoordinates(pin), 'Position copied')}
-            />
-          }
-        />
-      </View>
+      <ListRow
+        title={placeName}
+        subtitle={formatCoordinates(pin)}
+        trailing={
+          <IconButton
+            icon={CopyIcon}
+            label="Copy position"
+            onPress={() => copyText(formatCoordinates(pin), 'Position copied')}
+          />
+        }
+      />
       {isExpanded && (
         <FullScreenModal
           title={placeName}
           isScrollable={false}
           onDismiss={() => setIsExpanded(false)}
         >
-          <ReportMap pin={pin} isInteractive />
+          <InteractiveMap pin={pin} />
         </FullScreenModal>
       )}
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.surface },
-  map: { height: 190 },
-  expand: { position: 'absolute', top: spacing.sm, right: spacing.md },
-  place: { paddingHorizontal: spacing.md, paddingVertical: spacing.xxs },
+  card: { gap: spacing.xxs, paddingBottom: spacing.xxs },
+  expand: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 });
