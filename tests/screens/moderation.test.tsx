@@ -1,21 +1,22 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { createInMemoryServer, type InMemoryServer } from '../../dev/inMemoryServer';
+import { createInMemoryServer } from '../../dev/inMemoryServer';
 import { createComment, createPost } from '../../dev/inMemoryServer/community';
+import type { TestPhone } from '../support/createTestPhone';
 import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
 
 const post = createPost();
 const comment = createComment();
 
-async function renderModeration(): Promise<InMemoryServer> {
+async function renderModeration(): Promise<TestPhone> {
   const server = createInMemoryServer({ role: 'admin' });
   const reports = [{ reason: 'spam' as const, count: 3 }];
   server.moderation.hiddenPosts.set(post.id, { ...post, reports });
   server.moderation.reportedComments.set(comment.id, { ...comment, reports });
-  await renderApp('/admin/moderation', { server });
+  const phone = await renderApp('/admin/moderation', { server });
   await screen.findByText(post.body);
-  return server;
+  return phone;
 }
 
 test('a hidden post shows why it was reported', async () => {
@@ -25,7 +26,7 @@ test('a hidden post shows why it was reported', async () => {
 });
 
 test('a restored post leaves the queue', async () => {
-  const server = await renderModeration();
+  const { server } = await renderModeration();
 
   await pressButton('Restore');
 
@@ -34,7 +35,7 @@ test('a restored post leaves the queue', async () => {
 });
 
 test('a reported comment is removed after a confirmation', async () => {
-  const server = await renderModeration();
+  const { server } = await renderModeration();
   fireEvent.press(screen.getByRole('radio', { name: 'Comments' }));
   await screen.findByText(comment.body);
 
@@ -44,8 +45,21 @@ test('a reported comment is removed after a confirmation', async () => {
   expect(server.listRequests(`DELETE /admin/moderation/comments/${comment.id}`)).toHaveLength(1);
 });
 
+test('an open confirmation does not pass to the post that takes its row', async () => {
+  const { server, account } = await renderModeration();
+  await pressButton('Remove');
+  const nextPost = { ...createPost({ body: 'Cheap outboards' }), reports: [] };
+  server.moderation.hiddenPosts.clear();
+  server.moderation.hiddenPosts.set(nextPost.id, nextPost);
+
+  await act(() => account.queryClient.invalidateQueries());
+  await screen.findByText(nextPost.body);
+
+  expect(screen.queryByText('Remove this post?')).toBeNull();
+});
+
 test('a post that another admin has dealt with says so and leaves the queue', async () => {
-  const server = await renderModeration();
+  const { server } = await renderModeration();
   server.moderation.hiddenPosts.clear();
 
   await pressButton('Restore');

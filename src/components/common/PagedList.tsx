@@ -10,6 +10,7 @@ import { sizes, spacing } from '@/theme';
 import { Button } from './Button';
 import { ErrorNotice } from './ErrorNotice';
 import { ErrorState } from './ErrorState';
+import { OfflineNotice } from './OfflineNotice';
 import { PullToRefresh } from './PullToRefresh';
 import { SkeletonList } from './SkeletonList';
 
@@ -33,6 +34,10 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' 
   emptyState: ReactElement;
   /** Scrolls with the list, and has no screen margin. */
   header?: ReactNode;
+  /** Shown above `items` while the phone is offline. */
+  offlineMessage?: string;
+  /** Holds the visible rows still when earlier rows change. A new first row is then out of view. */
+  keepsScrollPosition?: boolean;
   /** Defaults to clearing the home indicator. */
   paddingBottom?: number;
   /** Called before a pull refetches `query`. */
@@ -46,6 +51,8 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   emptyState,
   header,
+  offlineMessage,
+  keepsScrollPosition = false,
   paddingBottom,
   onRefresh,
   ...listProps
@@ -100,9 +107,17 @@ export function PagedList<Item extends { id: string }>({
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
-      ListHeaderComponent={<View>{header}</View>}
+      ListHeaderComponent={
+        <View>
+          {offlineMessage !== undefined && items.length > 0 && (
+            <OfflineNotice message={offlineMessage} style={styles.row} />
+          )}
+          {header}
+        </View>
+      }
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={renderFooter()}
+      maintainVisibleContentPosition={{ disabled: !keepsScrollPosition }}
       onEndReached={loadNextPage}
       refreshControl={<PullToRefresh onRefresh={refreshItems} />}
       keyboardShouldPersistTaps="handled"

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { FloatingButton } from '@/components/common/FloatingButton';
-import { OfflineNotice } from '@/components/common/OfflineNotice';
 import { PagedList } from '@/components/common/PagedList';
 import { TabHeader } from '@/components/common/TabHeader';
 import { useFeed } from '@/hooks/community/useFeed';
@@ -14,7 +13,7 @@ import { useLiveUpdates } from '@/hooks/community/useLiveUpdates';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getCreationTime } from '@/lib/feed';
 import type { PostResponse } from '@/services/api/generated';
-import { sizes, spacing } from '@/theme';
+import { sizes } from '@/theme';
 
 import { ContentMenu } from './ContentMenu';
 import { NewPostsPill } from './NewPostsPill';
@@ -62,11 +61,8 @@ export function FeedScreen(): ReactElement {
           items={posts}
           renderItem={renderPost}
           getItemType={(post) => (post.photoKey === null ? 'text' : 'photo')}
-          header={
-            posts.length > 0 && (
-              <OfflineNotice message="These are the posts you last loaded." style={styles.notice} />
-            )
-          }
+          offlineMessage="These are the posts you last loaded."
+          keepsScrollPosition
           onRefresh={dropOlderPages}
           paddingBottom={posts.length > 0 ? sizes.floatingButtonClearance : 0}
           emptyState={
@@ -92,5 +88,4 @@ export function FeedScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  notice: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.sm },
 });

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { PinMap } from '@/components/common/PinMap';
+import { formatCoordinates } from '@/lib/coordinates';
 import type { EventResponse } from '@/services/api/generated';
-
-import { EventMap } from './EventMap';
+import { colors } from '@/theme';
 
 /** The optional parts of an event. */
 export function EventDetails({
@@ -19,7 +20,14 @@ export function EventDetails({
           <AppText selectable>{description}</AppText>
         </Card>
       )}
-      {lat !== null && lng !== null && <EventMap position={{ lat, lng }} />}
+      {lat !== null && lng !== null && (
+        <Card title="Where to meet">
+          <PinMap pin={{ lat, lng }} accessibilityLabel="Map of the meeting point" />
+          <AppText selectable variant="caption" color={colors.textSecondary}>
+            {formatCoordinates({ lat, lng })}
+          </AppText>
+        </Card>
+      )}
     </>
   );
 }

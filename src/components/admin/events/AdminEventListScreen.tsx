@@ -56,6 +56,7 @@ export function AdminEventListScreen(): ReactElement {
         key={group}
         query={query}
         items={groupEventsByStart(query.data ?? [], new Date())[group]}
+        offlineMessage="These are the events you last loaded."
         paddingBottom={spacing.xxs}
         emptyState={<EmptyState illustration="turtle" {...EMPTY_TEXTS[group]} />}
         renderItem={(event) => (

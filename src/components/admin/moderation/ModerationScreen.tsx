@@ -48,7 +48,9 @@ export function ModerationScreen(): ReactElement {
         key={kind}
         query={query}
         items={items}
-        renderItem={(content) => <ModerationCard kind={kind} content={content} />}
+        offlineMessage="This is the queue as you last loaded it."
+        // Rows are recycled, and an open dialog must not pass to another post or comment.
+        renderItem={(content) => <ModerationCard key={content.id} kind={kind} content={content} />}
         header={
           items.length > 0 && (
             <AppText variant="caption" color={colors.textSecondary} style={styles.section}>

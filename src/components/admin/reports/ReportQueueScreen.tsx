@@ -51,6 +51,7 @@ export function ReportQueueScreen(): ReactElement {
         query={query}
         items={query.data ?? []}
         renderItem={(report) => <ReportQueueCard report={report} />}
+        offlineMessage="These are the reports you last loaded."
         emptyState={emptyState}
       />
     </Screen>
