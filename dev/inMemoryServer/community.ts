@@ -120,7 +120,7 @@ export function createCommunityResource(users: UsersResource): CommunityResource
       getPost(path.post_id),
     ),
     defineRoute<Api.DeletePostData, void>('DELETE', '/posts/{post_id}', ({ path }) => {
-      posts.delete(path.post_id);
+      if (!posts.delete(path.post_id)) throw new HttpError(404, 'not_found');
     }),
     defineRoute<Api.LikePostData, Api.PostLikeResponse>(
       'PUT',
@@ -146,7 +146,7 @@ export function createCommunityResource(users: UsersResource): CommunityResource
         putComment(createComment({ ...body, postId: path.post_id, author: getCurrentAuthor() })),
     ),
     defineRoute<Api.DeleteCommentData, void>('DELETE', '/comments/{comment_id}', ({ path }) => {
-      comments.delete(path.comment_id);
+      if (!comments.delete(path.comment_id)) throw new HttpError(404, 'not_found');
     }),
     defineRoute<Api.ReportCommentData, void>(
       'POST',

@@ -93,7 +93,14 @@ export function createEventsResource(): EventsResource {
         events: listEvents().reverse(),
       })),
       defineRoute<Api.CreateEventData, Api.EventResponse>('POST', '/admin/events', ({ body }) =>
-        storeEvent(createEvent({ ...body, orgId: body.orgId ?? '', rsvpCount: 0 })),
+        storeEvent(
+          createEvent({
+            ...body,
+            id: body.id ?? crypto.randomUUID(),
+            orgId: body.orgId ?? '',
+            rsvpCount: 0,
+          }),
+        ),
       ),
       defineRoute<Api.UpdateEventData, Api.EventResponse>(
         'PUT',

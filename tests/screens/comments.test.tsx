@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { createInMemoryServer } from '../../dev/inMemoryServer';
+import { createInMemoryServer, type InMemoryServer } from '../../dev/inMemoryServer';
 import { createComment, createPost } from '../../dev/inMemoryServer/community';
 import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
@@ -16,6 +16,10 @@ async function renderPost() {
 async function sendComment(text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText('Your comment'), text);
   await pressButton('Send comment');
+}
+
+function listCommentBodies(server: InMemoryServer): string[] {
+  return [...server.community.comments.values()].map((comment) => comment.body);
 }
 
 test('a sent comment moves from the input to the list', async () => {
@@ -37,6 +41,27 @@ test('a comment whose reply was lost keeps its text, and a resend stores it once
 
   expect(server.listRequests('POST /posts')).toHaveLength(2);
   expect(server.community.comments.size).toBe(1);
+});
+
+test('text edited after a lost reply replaces the stored comment', async () => {
+  const { server } = await renderPost();
+  server.setFault({ kind: 'droppedReply', route: 'POST /posts', requestCount: 1 });
+  await sendComment('How many?');
+
+  await sendComment('How many calves?');
+
+  expect(listCommentBodies(server)).toEqual(['How many calves?']);
+});
+
+test('a comment typed into an emptied input replaces nothing', async () => {
+  const { server } = await renderPost();
+  server.setFault({ kind: 'droppedReply', route: 'POST /posts', requestCount: 1 });
+  await sendComment('How many?');
+  fireEvent.changeText(screen.getByLabelText('Your comment'), '');
+
+  await sendComment('Which side?');
+
+  expect(listCommentBodies(server)).toEqual(['How many?', 'Which side?']);
 });
 
 test('another user’s comment arrives live', async () => {

@@ -204,6 +204,18 @@ describe('the menu', () => {
     expect(server.community.posts.size).toBe(0);
   });
 
+  test('finishes a deletion that is repeated after a lost reply', async () => {
+    const { server } = await renderFeed({ isOwnPost: true });
+    server.setFault({ kind: 'droppedReply', route: 'DELETE /posts', requestCount: 1 });
+    await pressButton(/^Options/);
+    await pressButton('Delete post');
+    await pressButton('Delete');
+
+    await pressButton('Delete');
+
+    expect(screen.getByText('No posts yet')).toBeOnTheScreen();
+  });
+
   test('reports a post with the chosen reason', async () => {
     const { server, post } = await renderFeed();
 

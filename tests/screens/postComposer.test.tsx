@@ -43,6 +43,18 @@ test('a post of 1,001 characters is not sent', async () => {
   expect(listPostBodies(phone)).toEqual([]);
 });
 
+test('a post is not sent while its photo is being resized', async () => {
+  const phone = await renderApp('/posts/new');
+  jest.spyOn(phone.standIns.photoPicker, 'pickPhotos').mockReturnValue(new Promise(() => {}));
+  await typePost('Flat calm');
+  await pressButton('Add photo');
+  await pressButton('Choose from library');
+
+  await pressButton('Post');
+
+  expect(listPostBodies(phone)).toEqual([]);
+});
+
 test('a resend after a lost reply and a kill makes no second post or upload', async () => {
   const phone = await renderApp('/posts/new');
   await typePost('Flat calm');

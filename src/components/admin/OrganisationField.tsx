@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/common/Chip';
 import { Field } from '@/components/common/Field';
+import { ListGroup } from '@/components/common/ListGroup';
+import { RadioList } from '@/components/common/RadioList';
 import { useProfile } from '@/hooks/useAccount';
-import { spacing } from '@/theme';
 
 interface OrganisationFieldProps {
   value: string | null;
@@ -24,15 +23,14 @@ export function OrganisationField({
   }
   return (
     <Field label="Organisation" isRequired error={error}>
-      <View style={styles.options}>
-        {organisations.map(({ id, name }) => (
-          <Chip key={id} label={name} isSelected={id === value} onPress={() => onChange(id)} />
-        ))}
-      </View>
+      <ListGroup variant="outlined">
+        <RadioList
+          accessibilityLabel="Organisation"
+          options={organisations.map(({ id, name }) => ({ value: id, label: name }))}
+          value={value}
+          onChange={onChange}
+        />
+      </ListGroup>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-});

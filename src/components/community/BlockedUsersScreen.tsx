@@ -1,35 +1,41 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
 import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
-import { ListGroup } from '@/components/common/ListGroup';
-import { ListRow } from '@/components/common/ListRow';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { useBlockedUsers, useUnblockUser } from '@/hooks/community/useBlockedUsers';
 import type { AuthorResponse } from '@/services/api/generated';
+import { colors, spacing } from '@/theme';
 
 function BlockedUserRow({ user }: { user: AuthorResponse }): ReactElement {
   const { mutate, isPending, variables } = useUnblockUser();
   return (
-    <ListGroup>
-      <ListRow
-        title={user.displayName}
-        subtitle={user.community ?? undefined}
-        leading={<Avatar name={user.displayName} />}
-        trailing={
-          <Button
-            label="Unblock"
-            accessibilityLabel={`Unblock ${user.displayName}`}
-            variant="secondary"
-            isCompact
-            isBusy={isPending && variables.id === user.id}
-            onPress={() => mutate(user)}
-          />
-        }
+    <Card style={styles.card}>
+      <View style={styles.person}>
+        <Avatar name={user.displayName} />
+        <View style={styles.texts}>
+          <AppText variant="bodyStrong">{user.displayName}</AppText>
+          {user.community !== null && (
+            <AppText variant="caption" color={colors.textSecondary}>
+              {user.community}
+            </AppText>
+          )}
+        </View>
+      </View>
+      <Button
+        label="Unblock"
+        accessibilityLabel={`Unblock ${user.displayName}`}
+        variant="secondary"
+        isCompact
+        isBusy={isPending && variables.id === user.id}
+        onPress={() => mutate(user)}
       />
-    </ListGroup>
+    </Card>
   );
 }
 
@@ -52,3 +58,21 @@ export function BlockedUsersScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The button wraps below a name that needs the whole row.
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  person: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  texts: { flexShrink: 1 },
+});

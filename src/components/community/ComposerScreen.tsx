@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 
 import { Avatar } from '@/components/common/Avatar';
@@ -29,6 +29,7 @@ export function ComposerScreen(): ReactElement {
   const { displayName } = useProfile();
   const { form, isRestored, isSending, error, submitPost, deleteDraft } = usePostComposer();
   const [body, photos] = useWatch({ control: form.control, name: ['body', 'photos'] });
+  const [isAddingPhoto, setIsAddingPhoto] = useState(false);
   const bodyLength = getBodyLength(body);
   const guard = useDiscardGuard(bodyLength > 0 || photos.length > 0);
 
@@ -51,7 +52,11 @@ export function ComposerScreen(): ReactElement {
         <>
           <ErrorNotice error={error} messagesByCode={MESSAGES_BY_CODE} />
           <CharacterCounter length={bodyLength} />
-          <Button label="Post" isBusy={isSending} onPress={() => submitPost(openFeed)} />
+          <Button
+            label="Post"
+            isBusy={isSending || isAddingPhoto}
+            onPress={() => submitPost(openFeed)}
+          />
         </>
       }
     >
@@ -87,6 +92,7 @@ export function ComposerScreen(): ReactElement {
         hint="We remove the location and time stored in a photo."
         photos={photos}
         onChange={(nextPhotos) => form.setValue('photos', nextPhotos)}
+        onBusyChange={setIsAddingPhoto}
       />
       {guard.isAsking && (
         <ConfirmDialog

@@ -69,7 +69,7 @@ export function ContentMenu({ content, onDismiss, onRemoved }: ContentMenuProps)
     );
   }
   return (
-    <BottomSheet title={isOwn ? `Your ${noun}` : `${authorName}’s ${noun}`} onDismiss={onDismiss}>
+    <BottomSheet title={isOwn ? `Your ${noun}` : `This ${noun}`} onDismiss={onDismiss}>
       {isOwn ? (
         <ListRow
           title={`Delete ${noun}`}

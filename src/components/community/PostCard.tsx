@@ -44,7 +44,9 @@ export function PostCard({
         ) : (
           <AppText selectable>{post.body}</AppText>
         )}
-        {post.photoKey !== null && <PostPhoto photoKey={post.photoKey} authorName={authorName} />}
+        {post.photoKey !== null && (
+          <PostPhoto key={post.id} photoKey={post.photoKey} authorName={authorName} />
+        )}
         <View style={styles.actions}>
           <Touchable
             aria-label={`${isLiked ? 'Unlike' : 'Like'}, ${formatCount(likeCount, 'like')}`}

@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useMutation, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { fetchCommentPage, sendComment } from '@/services/api/community';
+import { fetchCommentPage, sendComment, sendCommentDeletion } from '@/services/api/community';
 import type { CommentResponse, CreateCommentRequest } from '@/services/api/generated';
 
 import { useAccount } from '../useAccount';
@@ -19,7 +19,7 @@ export function useComments(postId: string): UseInfiniteQueryResult<CommentRespo
   });
 }
 
-export interface CommentComposer {
+interface CommentComposer {
   text: string;
   setText(text: string): void;
   isSending: boolean;
@@ -30,20 +30,33 @@ export interface CommentComposer {
 export function useCommentComposer(postId: string, onSent: () => void): CommentComposer {
   const account = useAccount();
   const { system } = useAdapters();
-  // The ID changes with the text, so that resending the same text makes no duplicate.
-  const [comment, setComment] = useState<CreateCommentRequest>({ id: '', body: '' });
+  // The ID lasts until the input is emptied, so that a resend makes no duplicate.
+  const [comment, setComment] = useState(() => ({ id: system.createId(), body: '' }));
+
+  async function publishComment({ id, body }: CreateCommentRequest): Promise<void> {
+    const request = { id, body: body.trim() };
+    const storedComment = await sendComment(account.client, postId, request);
+    if (storedComment.body !== request.body) {
+      // An earlier attempt was stored although its reply was lost, and the text has changed since.
+      await sendCommentDeletion(account.client, id);
+      await sendComment(account.client, postId, request);
+    }
+  }
+
   const { mutate, isPending, error } = useMutation({
-    mutationFn: (request: CreateCommentRequest) => sendComment(account.client, postId, request),
-    onSuccess: async (_, { id }) => {
+    mutationFn: publishComment,
+    onSuccess: async (_, sentComment) => {
       system.playHaptic('success');
       await refreshComments(account, postId);
-      setComment((current) => (current.id === id ? { id: '', body: '' } : current));
+      // Text that was typed during the request stays, as a new comment.
+      const id = system.createId();
+      setComment(({ body }) => ({ id, body: body === sentComment.body ? '' : body }));
       onSent();
     },
   });
   return {
     text: comment.body,
-    setText: (body) => setComment({ id: system.createId(), body }),
+    setText: (body) => setComment({ id: body === '' ? system.createId() : comment.id, body }),
     isSending: isPending,
     error,
     submitComment: () => mutate(comment),

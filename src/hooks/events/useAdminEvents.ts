@@ -4,6 +4,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import {
   fetchAdminEvents,
@@ -38,11 +39,13 @@ export function useSaveEvent(
   eventId: string | null,
 ): UseMutationResult<EventResponse, Error, CreateEventRequest> {
   const { client, queryClient } = useAccount();
-  const { toasts } = useServices();
+  const { adapters, toasts } = useServices();
+  // Kept across attempts, so that a resend makes no duplicate.
+  const [newEventId] = useState(() => adapters.system.createId());
   return useMutation({
     mutationFn: ({ orgId, ...fields }) =>
       eventId === null
-        ? sendNewEvent(client, { ...fields, orgId })
+        ? sendNewEvent(client, { ...fields, id: newEventId, orgId })
         : sendEventChanges(client, eventId, fields),
     onSuccess: (event) => {
       storeEvent(queryClient, event);

@@ -1,3 +1,5 @@
+import { hasErrorCode } from '@/lib/errors';
+
 import type { ApiClient } from './client';
 import {
   blockUser,
@@ -17,6 +19,7 @@ import {
   type AbuseReason,
   type AuthorResponse,
   type CommentPage,
+  type CommentResponse,
   type CreateCommentRequest,
   type CreatePostRequest,
   type PostLikeResponse,
@@ -25,6 +28,13 @@ import {
 } from './generated';
 
 const COMMENT_PAGE_SIZE = 100;
+
+/** A deletion that is resent after a lost reply finds nothing to delete. */
+function ignoreNotFound(error: unknown): void {
+  if (!hasErrorCode(error, 'not_found')) {
+    throw error;
+  }
+}
 
 /** Newest first. */
 export async function fetchPostPage(client: ApiClient, cursor?: string): Promise<PostPage> {
@@ -44,7 +54,7 @@ export async function sendPost(client: ApiClient, body: CreatePostRequest): Prom
 }
 
 export async function sendPostDeletion(client: ApiClient, postId: string): Promise<void> {
-  await deletePost({ client, path: { post_id: postId } });
+  await deletePost({ client, path: { post_id: postId } }).catch(ignoreNotFound);
 }
 
 export async function sendLike(
@@ -79,16 +89,18 @@ export async function fetchCommentPage(
   return data;
 }
 
+/** A resend with the same `id` resolves to the stored comment. */
 export async function sendComment(
   client: ApiClient,
   postId: string,
   body: CreateCommentRequest,
-): Promise<void> {
-  await createComment({ client, path: { post_id: postId }, body });
+): Promise<CommentResponse> {
+  const { data } = await createComment({ client, path: { post_id: postId }, body });
+  return data;
 }
 
 export async function sendCommentDeletion(client: ApiClient, commentId: string): Promise<void> {
-  await deleteComment({ client, path: { comment_id: commentId } });
+  await deleteComment({ client, path: { comment_id: commentId } }).catch(ignoreNotFound);
 }
 
 export async function sendCommentReport(

@@ -42,6 +42,7 @@ export async function fetchAdminEvents(client: ApiClient): Promise<EventResponse
   return data.events;
 }
 
+/** A resend with the same `id` updates the stored event. */
 export async function sendNewEvent(
   client: ApiClient,
   body: CreateEventRequest,
