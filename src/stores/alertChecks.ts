@@ -30,6 +30,11 @@ export function waitForAlertChecks(): Promise<void> {
   return enqueue(() => Promise.resolve());
 }
 
+async function readAlertsOn(storage: Adapters['storage'], userId: string): Promise<boolean> {
+  const profileState = await readProfileState(createAccountStorage(storage, userId));
+  return profileState?.profile.alertsOn ?? false;
+}
+
 export function checkFixes(
   { storage, notifier, location }: AlertAdapters,
   lookup: ZoneLookup,
@@ -37,13 +42,12 @@ export function checkFixes(
 ): Promise<void> {
   return enqueue(async () => {
     const userId = await readSignedInUserId(storage);
-    const accountStorage = userId === null ? null : createAccountStorage(storage, userId);
-    if (!accountStorage || !(await readProfileState(accountStorage))?.profile.alertsOn) {
+    if (userId === null || !(await readAlertsOn(storage, userId))) {
       // A kill may have come between the user's choice and the stop that follows it.
       await location.stopBackgroundUpdates();
       return;
     }
-    const alerts = await raiseAlerts({ accountStorage, notifier, lookup, fixes });
+    const alerts = await raiseAlerts({ storage, userId, notifier, lookup, fixes });
     if (alerts.length > 0) {
       listeners.forEach((listener) => listener(alerts));
     }

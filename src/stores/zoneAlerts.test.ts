@@ -137,6 +137,23 @@ describe('with the app open', () => {
   });
 });
 
+describe('with failing storage', () => {
+  test('full storage still alerts, and only once', async () => {
+    const { standIns } = await createKilledPhone();
+    standIns.storage.failingWrites = true;
+    await handleBackgroundFixes(standIns, [createFix(POSITIONS.noTake)]);
+    await handleBackgroundFixes(standIns, [createFix(POSITIONS.noTake)]);
+    expect(standIns.notifier.notifications).toHaveLength(1);
+  });
+
+  test('a damaged alert state still alerts', async () => {
+    const { standIns, account } = await createKilledPhone();
+    await standIns.storage.setItem(`accounts/${account.id}/zoneAlerts`, '{');
+    await handleBackgroundFixes(standIns, [createFix(POSITIONS.noTake)]);
+    expect(standIns.notifier.notifications).toHaveLength(1);
+  });
+});
+
 describe('background updates', () => {
   test('start with "always" location and alerts on', async () => {
     const { standIns } = await createOpenPhone();

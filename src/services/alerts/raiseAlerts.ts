@@ -1,20 +1,15 @@
-import {
-  alertStateSchema,
-  decideAlerts,
-  INITIAL_ALERT_STATE,
-  type ZoneAlert,
-} from '@/lib/alertDecision';
+import { decideAlerts, type ZoneAlert } from '@/lib/alertDecision';
 import type { PositionFix } from '@/lib/coordinates';
 import { isFixAccurate } from '@/lib/fixQuality';
 import type { Notifier } from '@/services/device/notifier';
 import type { KeyValueStorage } from '@/services/device/storage';
-import { readValue, writeValue } from '@/services/storage/storedFormat';
 import type { ZoneLookup } from '@/services/zones/zoneLookup';
 
-const ALERT_STATE_KEY = 'zoneAlerts';
+import { readAlertState, writeAlertState } from './alertStateStorage';
 
 interface RaiseAlertsOptions {
-  accountStorage: KeyValueStorage;
+  storage: KeyValueStorage;
+  userId: string;
   notifier: Notifier;
   lookup: Pick<ZoneLookup, 'findZonesAt'>;
   fixes: readonly PositionFix[];
@@ -22,7 +17,8 @@ interface RaiseAlertsOptions {
 
 /** Notifies for each zone that `fixes` enter. Calls must not overlap. */
 export async function raiseAlerts({
-  accountStorage,
+  storage,
+  userId,
   notifier,
   lookup,
   fixes,
@@ -32,11 +28,10 @@ export async function raiseAlerts({
       .filter(isFixAccurate)
       .map(async (fix) => ({ fixTime: fix.timestamp, zones: await lookup.findZonesAt(fix) })),
   );
-  const previousState =
-    (await readValue(accountStorage, ALERT_STATE_KEY, alertStateSchema)) ?? INITIAL_ALERT_STATE;
+  const previousState = await readAlertState(storage, userId);
   const { state, alerts } = decideAlerts(previousState, observations, Date.now());
   if (state !== previousState) {
-    await writeValue(accountStorage, ALERT_STATE_KEY, state);
+    await writeAlertState(storage, userId, state);
   }
   // The strictest goes last, because the system shows the newest notification on top.
   for (const { title, body, zone } of [...alerts].reverse()) {
