@@ -5,7 +5,8 @@ import { spacing, tones } from '@/theme';
 
 import { AppText } from './AppText';
 import { GradientHeader } from './GradientHeader';
-import { Illustration, type IllustrationName } from './Illustration';
+import { HeadingIllustration } from './HeadingIllustration';
+import type { IllustrationName } from './Illustration';
 
 interface TabHeaderProps {
   title: string;
@@ -23,7 +24,7 @@ export function TabHeader({ title, subtitle, illustration }: TabHeaderProps): Re
           </AppText>
           <AppText color={tones.neutral.foreground}>{subtitle}</AppText>
         </View>
-        <Illustration name={illustration} size={96} />
+        <HeadingIllustration name={illustration} size={96} />
       </View>
     </GradientHeader>
   );

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { Illustration } from '@/components/common/Illustration';
+import { HeadingIllustration } from '@/components/common/HeadingIllustration';
 import { ListRow } from '@/components/common/ListRow';
 import { EVENT_KIND_LABELS } from '@/lib/event';
 import { formatDayAndTime } from '@/lib/formatting';
@@ -30,7 +30,7 @@ export function EventOverview({ event }: { event: EventResponse }): ReactElement
             {event.title}
           </AppText>
         </View>
-        <Illustration name={EVENT_KIND_ILLUSTRATIONS[event.kind]} size={84} />
+        <HeadingIllustration name={EVENT_KIND_ILLUSTRATIONS[event.kind]} size={84} />
       </Card>
       <Card style={styles.facts}>
         <ListRow icon={CalendarDotsIcon} title={formatDayAndTime(new Date(event.startsAt))} />
