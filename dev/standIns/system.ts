@@ -5,6 +5,7 @@ import { createListeners } from './listeners';
 export interface SystemStandIn extends SystemServices {
   clipboardText: string | null;
   settingsOpenCount: number;
+  locationSettingsOpenCount: number;
   readonly openedUrls: string[];
   readonly haptics: Parameters<SystemServices['playHaptic']>[0][];
   setForeground(isForeground: boolean): void;
@@ -16,6 +17,7 @@ export function createSystemStandIn(): SystemStandIn {
   const system: SystemStandIn = {
     clipboardText: null,
     settingsOpenCount: 0,
+    locationSettingsOpenCount: 0,
     openedUrls: [],
     haptics: [],
     createId: () => crypto.randomUUID(),
@@ -23,6 +25,9 @@ export function createSystemStandIn(): SystemStandIn {
     setForeground: appStateListeners.emit,
     async openSettings() {
       system.settingsOpenCount += 1;
+    },
+    async openLocationSettings() {
+      system.locationSettingsOpenCount += 1;
     },
     async openUrl(url) {
       system.openedUrls.push(url);

@@ -56,6 +56,23 @@ describe('the banner', () => {
     expect(standIns.system.settingsOpenCount).toBe(1);
   });
 
+  test('opens the location switch when location services are off', async () => {
+    const { standIns } = await renderWithZones('/', [], ({ location }) => {
+      location.areServicesEnabled = false;
+    });
+    fireEvent.press(await findBannerText('Location is off'));
+    expect(standIns.system.locationSettingsOpenCount).toBe(1);
+  });
+
+  test('is the only warning when location services are off', async () => {
+    await renderWithZones('/', [], ({ location }) => {
+      location.areServicesEnabled = false;
+      location.startBackgroundUpdates = () => Promise.reject(new Error('Services are disabled'));
+    });
+    await findBannerText('Location is off');
+    expect(screen.queryByText('Alerts work only while the app is open')).toBeNull();
+  });
+
   test('shows a closure inside a restricted zone', async () => {
     const zones = [
       createZone({ type: 'restricted' }),

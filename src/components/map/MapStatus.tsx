@@ -10,6 +10,7 @@ import { Notice } from '@/components/common/Notice';
 import { Tag } from '@/components/common/Tag';
 import { useAccount } from '@/hooks/useAccount';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useServices } from '@/hooks/useServices';
 import { radii, shadows, spacing } from '@/theme';
 
 import { ZoneBanner } from './ZoneBanner';
@@ -20,6 +21,11 @@ export function MapStatus(): ReactElement {
   const isOnline = useIsOnline();
   const { zoneAlerts } = useAccount();
   const hasStartFailed = useStore(zoneAlerts.store, (state) => state.hasBackgroundStartFailed);
+  // iOS refuses the start while location services are off, which the banner already reports.
+  const isLocationUnavailable = useStore(
+    useServices().position.store,
+    (state) => state.isUnavailable,
+  );
   const hasAlert = useStore(zoneAlerts.store, (state) => state.alerts.length > 0);
   return (
     <View style={[styles.column, { top: insets.top + spacing.xs }]}>
@@ -28,7 +34,7 @@ export function MapStatus(): ReactElement {
         <ZoneBanner />
       </View>
       <SessionExpiredNotice style={styles.notice} />
-      {hasStartFailed && (
+      {hasStartFailed && !isLocationUnavailable && (
         <View style={styles.notice}>
           <Notice
             tone="warning"

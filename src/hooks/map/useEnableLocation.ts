@@ -1,13 +1,15 @@
 import { useServices } from '../useServices';
 
-/** Asks for the permission while the system still allows that, and otherwise opens Settings. */
+/** Asks for the permission while the system allows that, and otherwise opens the right setting. */
 export function useEnableLocation(): () => void {
   const { adapters, position, toasts } = useServices();
-  return () => {
-    const canAsk = position.store.getState().permission === 'undetermined';
-    const request = canAsk
-      ? position.requestForegroundPermission()
-      : adapters.system.openSettings();
-    request.catch(toasts.showError);
-  };
+
+  function enableLocation(): Promise<unknown> {
+    const { permission } = position.store.getState();
+    if (permission === 'undetermined') return position.requestForegroundPermission();
+    if (permission === 'denied') return adapters.system.openSettings();
+    return adapters.system.openLocationSettings();
+  }
+
+  return () => void enableLocation().catch(toasts.showError);
 }

@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 
 import type { SystemServices } from '../system';
 
@@ -27,6 +27,10 @@ export const systemServices: SystemServices = {
   },
 
   openSettings: () => Linking.openSettings(),
+  openLocationSettings: () =>
+    Platform.OS === 'android'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
   openUrl: (url) => Linking.openURL(url),
 
   async copyText(text) {
