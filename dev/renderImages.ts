@@ -57,9 +57,9 @@ function listMarkers(): ImageSource[] {
       ]),
     ),
     position:
-      drawCircle(36, colors.primary, 0.22) +
-      drawCircle(20, colors.surface) +
-      drawCircle(14, colors.primary),
+      drawCircle(48, colors.primary, 0.22) +
+      drawCircle(22, colors.surface) +
+      drawCircle(16, colors.primary),
     pin: `<path d="M48 93C36 76 18 60 18 35a30 30 0 0 1 60 0C78 60 60 76 48 93Z"
       fill="${colors.text}" stroke="${colors.surface}" stroke-width="6" stroke-linejoin="round"/>
       <circle cx="48" cy="35" r="11" fill="${colors.surface}"/>`,

@@ -83,6 +83,15 @@ test('a tap on the notification opens Zone Detail', async ({ page, phone, signIn
   await expect(page.getByRole('heading', { name: 'Scorpion Marine Reserve' })).toBeVisible();
 });
 
+test('an alert leaves the close button of a form uncovered', async ({ page, signIn }) => {
+  await signIn('fresh', { url: '/entries/new', position: POSITIONS.noTake });
+
+  const alertBox = (await page.getByTestId('zone-alert-no_take').boundingBox())!;
+  const buttonBox = (await page.getByRole('button', { name: 'Close' }).boundingBox())!;
+
+  expect(alertBox.y).toBeGreaterThanOrEqual(buttonBox.y + buttonBox.height);
+});
+
 test('an alert leaves the entry form in use', async ({ page, phone, signIn }) => {
   await signIn('fresh', { url: '/entries/new', position: POSITIONS.outsideZones });
   const note = page.getByRole('textbox', { name: /Note/ });

@@ -110,4 +110,13 @@ test('zone detail', async ({ page, signIn, captureScreen }) => {
     await expect(page.getByRole('img', { name: `Map of ${name}` })).toBeVisible();
     await captureScreen(screenName);
   }
+
+  await page.getByText('This is a guide.').scrollIntoViewIfNeeded();
+  await captureScreen('zone-scrolled');
+});
+
+test('an alert over a form', async ({ page, signIn, captureScreen }) => {
+  await signIn('fresh', { url: '/entries/new', position: POSITIONS.noTake });
+  await expect(page.getByTestId('zone-alert-no_take')).toBeVisible();
+  await captureScreen('map-alert-over-form');
 });

@@ -1,4 +1,6 @@
-import { OVERSCAN_PX, projectVisiblePolygons } from './mapShapes';
+import { pairs, sum } from 'd3-array';
+
+import { OVERSCAN_PX, projectVisiblePolygons, traceSplitOutline } from './mapShapes';
 import { fitViewport } from './mapViewport';
 
 const size = { width: 400, height: 400 };
@@ -36,6 +38,23 @@ test('both halves of a zone split at 180° are drawn side by side', () => {
   const halves = [[createRing(179.5, 0, 180, 0.5)], [createRing(-180, 0, -179.5, 0.5)]];
   const polygons = projectVisiblePolygons(halves, fitViewport([179, -1, -179, 1], size));
   expect(polygons.map(([ring]) => Math.round(ring[0][0]))).toEqual([100, 200]);
+});
+
+test('the outline of a zone split at 180° has no edge along the split', () => {
+  const halves = [[createRing(179.5, 0, 180, 0.5)], [createRing(-180, 0, -179.5, 0.5)]];
+  const splitViewport = fitViewport([179, -1, -179, 1], size);
+  const lines = traceSplitOutline(projectVisiblePolygons(halves, splitViewport), splitViewport);
+  const length = sum(
+    lines.flatMap((line) => pairs(line)),
+    ([start, end]) => Math.hypot(end[0] - start[0], end[1] - start[1]),
+  );
+  // The perimeter of the joined 200 × 100 px rectangle.
+  expect(length).toBeCloseTo(600, 0);
+});
+
+test('a zone away from 180° has no split outline', () => {
+  const polygons = projectVisiblePolygons([[createRing(0, 0, 0.5, 0.5)]], viewport);
+  expect(traceSplitOutline(polygons, viewport)).toBeNull();
 });
 
 test('a ring of 105,000 vertices is thinned to fewer than its length in pixels', () => {

@@ -1,4 +1,10 @@
-import { getWorldSize, projectToWorld, type Point, type Viewport } from './mapViewport';
+import {
+  getWorldSize,
+  projectToScreen,
+  projectToWorld,
+  type Point,
+  type Viewport,
+} from './mapViewport';
 
 /** GeoJSON Polygon coordinates: the outer ring, then its holes. */
 type Polygon = number[][][];
@@ -127,9 +133,36 @@ export function projectVisiblePolygons(polygons: Polygon[], viewport: Viewport):
   return visiblePolygons;
 }
 
+/**
+ * The outline of polygons that are split at 180°, as open lines without the edges along the split.
+ * Returns `null` when no polygon touches that meridian.
+ */
+export function traceSplitOutline(polygons: ScreenPolygon[], viewport: Viewport): Point[][] | null {
+  const [splitX] = projectToScreen({ lat: 0, lng: 180 }, viewport);
+  const isOnSplit = (point: Point): boolean => Math.abs(point[0] - splitX) <= TOLERANCE_PX;
+  const rings = polygons.flat();
+  if (!rings.some((ring) => ring.some(isOnSplit))) return null;
+
+  const lines: Point[][] = [];
+  for (const ring of rings) {
+    let previous = ring.at(-1)!;
+    lines.push([previous]);
+    for (const point of ring) {
+      if (isOnSplit(previous) && isOnSplit(point)) lines.push([point]);
+      else lines.at(-1)!.push(point);
+      previous = point;
+    }
+  }
+  return lines.filter((line) => line.length > 1);
+}
+
+export function formatSvgLine(points: Point[]): string {
+  return `M${points.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
+}
+
 export function formatSvgPath(polygons: ScreenPolygon[]): string {
   return polygons
     .flat()
-    .map((ring) => `M${ring.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}Z`)
+    .map((ring) => `${formatSvgLine(ring)}Z`)
     .join('');
 }

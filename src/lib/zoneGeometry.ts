@@ -8,7 +8,7 @@ type BoxedItem = Pick<Zone, 'bbox'>;
 
 /** A zone narrower than this share of the view would be under a pixel wide. */
 const MIN_VISIBLE_SHARE = 1 / 500;
-export const MAX_ZONES_IN_VIEW = 300;
+const MAX_ZONES_IN_VIEW = 300;
 
 /** The boundary counts as inside, as in PostGIS's `ST_Intersects`. */
 export function coversPoint(polygons: ZonePolygons, { lat, lng }: Coordinates): boolean {
@@ -66,11 +66,11 @@ export function getPolygonBounds(polygons: ZonePolygons): Bounds {
 }
 
 /** Widens each side by a share of the height or the width, up to the whole world. */
-export function padBounds(bounds: Bounds, share: number, southShare = share): Bounds {
+export function padBounds(bounds: Bounds, share: number): Bounds {
   const [west, south, east, north] = bounds;
   const width = getLongitudeSpan(bounds);
   const height = north - south;
-  const paddedSouth = Math.max(south - height * southShare, -90);
+  const paddedSouth = Math.max(south - height * share, -90);
   const paddedNorth = Math.min(north + height * share, 90);
   if (width * (1 + 2 * share) >= 360) {
     return [-180, paddedSouth, 180, paddedNorth];

@@ -14,7 +14,10 @@ export function PreviewMapView(props: MapViewProps): ReactElement {
       <PlainMapView {...props} land={coastline.geometry.coordinates} />
       <AppText
         color={colors.textSecondary}
-        style={[styles.attribution, props.isInteractive === false ? styles.top : styles.bottom]}
+        style={[
+          styles.attribution,
+          { bottom: props.isInteractive === false ? (props.bottomInset ?? 0) : 0 },
+        ]}
       >
         {coastline.properties.attribution}
       </AppText>
@@ -30,6 +33,4 @@ const styles = StyleSheet.create({
     lineHeight: 12,
     pointerEvents: 'none',
   },
-  top: { top: 0 },
-  bottom: { bottom: 0 },
 });

@@ -21,6 +21,9 @@ import { EntriesAtSpotSheet } from './EntriesAtSpotSheet';
 import { LegendSheet } from './LegendSheet';
 import { MapStatus } from './MapStatus';
 
+/** The height of the row with the Report and Log buttons, with its margin. */
+const BUTTON_ROW_HEIGHT = spacing.md + sizes.button;
+
 export function HomeMapScreen(): ReactElement {
   const { MapView } = useAdapters();
   const { fix } = usePosition();
@@ -51,6 +54,7 @@ export function HomeMapScreen(): ReactElement {
           ref={mapRef}
           accessibilityLabel="Map of protected zones and your entries"
           initialBounds={initialBounds}
+          bottomInset={BUTTON_ROW_HEIGHT}
           zones={zones}
           markers={markers}
           position={fix}
@@ -102,13 +106,13 @@ const styles = StyleSheet.create({
   controls: {
     position: 'absolute',
     right: sizes.screenMargin,
-    bottom: sizes.button + spacing.xxl,
+    bottom: BUTTON_ROW_HEIGHT + spacing.md,
     gap: spacing.xs,
   },
   report: {
     position: 'absolute',
     left: sizes.screenMargin,
-    bottom: spacing.xl,
+    bottom: spacing.lg,
     maxWidth: '45%',
     boxShadow: shadows.raised,
   },

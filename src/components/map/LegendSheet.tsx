@@ -36,7 +36,7 @@ export function LegendSheet({ onDismiss }: { onDismiss: () => void }): ReactElem
         <ListRow
           leading={<SpeciesIllustration group="fish" size={SWATCH_SIZE} />}
           title="Your entries"
-          subtitle="Only you see them. A number is a group."
+          subtitle="Only you see them. A number counts nearby entries."
         />
       </View>
       <AppText variant="caption" color={colors.textSecondary}>

@@ -15,14 +15,21 @@ import { useZoneBanner } from '@/hooks/map/useZoneBanner';
 import { navigateToZone } from '@/hooks/zones/navigateToZone';
 import { useZoneDownload } from '@/hooks/zones/useZoneDownload';
 import { formatNumber } from '@/lib/formatting';
-import type { Zone } from '@/lib/zone';
-import { describeSeason, describeZone } from '@/lib/zoneRules';
+import type { Zone, ZoneType } from '@/lib/zone';
+import { describeSeason, getMainRule } from '@/lib/zoneRules';
 import { radii, shadows, spacing } from '@/theme';
 
 import { BannerCard, type BannerCardProps } from './BannerCard';
 
 /** More would cover the map. Zone Detail lists them all. */
 const MAX_OTHER_ZONES = 2;
+
+const ZONE_TYPE_PHRASES: Record<ZoneType, string> = {
+  no_take: 'a no-take zone',
+  restricted: 'a restricted zone',
+  seasonal: 'a seasonal closure',
+  general: 'a general zone',
+};
 
 function ZonesMissingBanner(): ReactElement {
   const { isRefreshing, refreshZones } = useZoneDownload();
@@ -62,9 +69,9 @@ function CurrentZoneBanner({ zone, otherZones }: { zone: Zone; otherZones: Zone[
     <>
       <BannerCard
         {...ZONE_APPEARANCES[zone.type]}
-        overline="You’re in"
+        overline={`You’re in ${ZONE_TYPE_PHRASES[zone.type]}`}
         title={zone.name}
-        message={describeZone(zone)}
+        message={getMainRule(zone)}
         onPress={() => navigateToZone(zone.id)}
       />
       {otherZones.slice(0, MAX_OTHER_ZONES).map(({ id, name, type }) => (
@@ -92,9 +99,9 @@ export function ZoneBanner(): ReactElement {
         <BannerCard
           icon={ZONE_APPEARANCES.seasonal.icon}
           tone="neutral"
-          overline="You’re in"
+          overline="Closure not in force now"
           title={state.zone.name}
-          message={`Not in force now · ${describeSeason(state.zone)}`}
+          message={describeSeason(state.zone)}
           onPress={() => navigateToZone(state.zone.id)}
         />
       );

@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
@@ -13,7 +14,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useAdapters } from '@/hooks/useServices';
 import { navigateToZone } from '@/hooks/zones/navigateToZone';
 import type { ZoneAlert } from '@/lib/alertDecision';
-import { colors, radii, shadows, spacing, tones } from '@/theme';
+import { colors, radii, shadows, sizes, spacing, tones } from '@/theme';
 
 import { ZONE_APPEARANCES } from './zoneAppearance';
 
@@ -28,6 +29,8 @@ function ZoneAlertCard({ alert, onDismiss }: ZoneAlertCardProps): ReactElement {
   const { zone, title, body } = alert;
   const appearance = ZONE_APPEARANCES[zone.type];
   const insets = useSafeAreaInsets();
+  // The alert replaces the map's banner. Elsewhere it leaves the header's buttons uncovered.
+  const top = insets.top + (usePathname() === '/' ? spacing.xs : sizes.header);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
@@ -43,10 +46,7 @@ function ZoneAlertCard({ alert, onDismiss }: ZoneAlertCardProps): ReactElement {
   return (
     <View
       testID={`zone-alert-${zone.type}`}
-      style={[
-        styles.card,
-        { top: insets.top + spacing.xs, backgroundColor: tones[appearance.tone].foreground },
-      ]}
+      style={[styles.card, { top, backgroundColor: tones[appearance.tone].foreground }]}
     >
       <Touchable accessibilityHint="Opens the rules" onPress={openZone} style={styles.content}>
         <IconBadge {...appearance} size={44} />

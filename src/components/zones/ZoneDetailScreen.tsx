@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +12,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { PullToRefresh } from '@/components/common/PullToRefresh';
 import { Screen } from '@/components/common/Screen';
 import { ScreenFooter } from '@/components/common/ScreenFooter';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SkeletonList } from '@/components/common/SkeletonList';
 import { navigateBack } from '@/hooks/navigateBack';
 import { useZoneDownload } from '@/hooks/zones/useZoneDownload';
@@ -19,7 +20,7 @@ import { useZone } from '@/hooks/zones/useZones';
 import { useZoneSurroundings } from '@/hooks/zones/useZoneSurroundings';
 import type { Coordinates } from '@/lib/coordinates';
 import type { Zone } from '@/lib/zone';
-import { colors, sizes, spacing } from '@/theme';
+import { colors, shadows, sizes, spacing } from '@/theme';
 
 import {
   OtherZonesCard,
@@ -31,6 +32,8 @@ import {
 import { ZoneMapHeader } from './ZoneMapHeader';
 
 const MAP_HEIGHT_SHARE = 0.3;
+/** The summary card covers this much of the map. */
+const CARD_OVERLAP = spacing.xxl;
 
 function MissingZone(): ReactElement {
   const { isDownloaded, isRefreshing, refreshZones } = useZoneDownload();
@@ -62,11 +65,20 @@ function ZoneDetail({ zone, spot }: { zone: Zone; spot: Coordinates | null }): R
   const { refreshZones } = useZoneDownload();
   const insets = useSafeAreaInsets();
   const mapHeight = insets.top + useWindowDimensions().height * MAP_HEIGHT_SHARE;
+  const headerOffset = mapHeight - CARD_OVERLAP - insets.top - sizes.header;
+  const [isMapScrolledAway, setIsMapScrolledAway] = useState(false);
   return (
     <View style={styles.screen}>
-      <ScrollView tabIndex={0} refreshControl={<PullToRefresh onRefresh={refreshZones} />}>
+      <ScrollView
+        tabIndex={0}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) =>
+          setIsMapScrolledAway(nativeEvent.contentOffset.y > headerOffset)
+        }
+        refreshControl={<PullToRefresh onRefresh={refreshZones} />}
+      >
         <View style={[styles.map, { height: mapHeight }]}>
-          {shape && <ZoneMapHeader shape={shape} position={fix} />}
+          {shape && <ZoneMapHeader shape={shape} position={fix} bottomInset={CARD_OVERLAP} />}
         </View>
         <View style={styles.cards}>
           <ZoneSummaryCard zone={zone} isUserInside={isUserInside} />
@@ -79,10 +91,15 @@ function ZoneDetail({ zone, spot }: { zone: Zone; spot: Coordinates | null }): R
           </AppText>
         </View>
       </ScrollView>
-      <View style={[styles.statusBar, { height: insets.top }]} />
-      <View style={[styles.back, { top: insets.top + spacing.xs }]}>
-        <IconButton icon={CaretLeftIcon} label="Back" variant="raised" onPress={navigateBack} />
-      </View>
+      {isMapScrolledAway ? (
+        <View style={styles.header}>
+          <ScreenHeader title={zone.name} />
+        </View>
+      ) : (
+        <View style={[styles.back, { top: insets.top + spacing.xs }]}>
+          <IconButton icon={CaretLeftIcon} label="Back" variant="raised" onPress={navigateBack} />
+        </View>
+      )}
       <ScreenFooter>
         <Button
           label="Report in this zone"
@@ -111,16 +128,17 @@ const styles = StyleSheet.create({
   map: { backgroundColor: colors.sea },
   cards: {
     gap: spacing.sm,
-    marginTop: -spacing.xxl,
+    marginTop: -CARD_OVERLAP,
     paddingHorizontal: sizes.screenMargin,
     paddingBottom: spacing.xl,
   },
-  statusBar: {
+  header: {
     position: 'absolute',
     top: 0,
     left: 0,
     right: 0,
-    backgroundColor: colors.surfaceTranslucent,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.subtle,
   },
   back: { position: 'absolute', left: sizes.screenMargin },
 });

@@ -6,17 +6,17 @@ import type { Coordinates } from '@/lib/coordinates';
 import { getPolygonBounds, padBounds } from '@/lib/zoneGeometry';
 import type { ZoneShape } from '@/services/zones/zoneStorage';
 
-const MARGIN_SHARE = 0.25;
-/** The summary card covers the lower edge of the map. */
-const SOUTH_MARGIN_SHARE = 0.4;
+/** Keeps the zone clear of the status bar, the back button and the summary card. */
+const MARGIN_SHARE = 0.4;
 
 interface ZoneMapHeaderProps {
   shape: ZoneShape;
   position: Coordinates | null;
+  bottomInset: number;
 }
 
 /** A picture of the zone alone, which fills its parent. */
-export function ZoneMapHeader({ shape, position }: ZoneMapHeaderProps): ReactElement {
+export function ZoneMapHeader({ shape, position, bottomInset }: ZoneMapHeaderProps): ReactElement {
   const { MapView } = useAdapters();
   const zones = useMemo(() => [convertToMapZone(shape)], [shape]);
   const bounds = useMemo(() => getPolygonBounds(shape.polygons), [shape]);
@@ -24,7 +24,8 @@ export function ZoneMapHeader({ shape, position }: ZoneMapHeaderProps): ReactEle
     <MapView
       accessibilityLabel={`Map of ${shape.zone.name}`}
       isInteractive={false}
-      initialBounds={padBounds(bounds, MARGIN_SHARE, SOUTH_MARGIN_SHARE)}
+      initialBounds={padBounds(bounds, MARGIN_SHARE)}
+      bottomInset={bottomInset}
       zones={zones}
       position={position}
     />

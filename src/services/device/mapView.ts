@@ -28,6 +28,8 @@ export interface MapViewProps {
   initialBounds: Bounds;
   /** `false` makes the map a picture that takes no gestures. */
   isInteractive?: boolean;
+  /** The height that the screen covers at the bottom. The map's logo and scale stay above it. */
+  bottomInset?: number;
   /** Drawn so that a stricter or smaller zone is never hidden. */
   zones?: readonly MapZone[];
   /** Any number: the map clusters them and mounts only those in view. */

@@ -1,14 +1,13 @@
-import { createContext, memo, use, type ReactElement } from 'react';
-import { Marker, Polygon } from 'react-native-maps';
+import { createContext, Fragment, memo, use, type ReactElement } from 'react';
+import { Marker, Polygon, Polyline, type LatLng } from 'react-native-maps';
 
 import { formatCoordinates } from '@/lib/coordinates';
-import { unprojectFromScreen, type Viewport } from '@/lib/mapViewport';
+import { unprojectFromScreen, type Point, type Viewport } from '@/lib/mapViewport';
 import type { MapViewProps } from '@/services/device/mapView';
-import { zoneColors } from '@/theme';
 
 import { convertFromLatLng, convertToLatLng } from './googleCoordinates';
 import { pinImage, positionImage } from './markerImages';
-import { ZONE_FILL_OPACITY, ZONE_OUTLINE_WIDTH, type VisibleZone } from './visibleZones';
+import { getZoneStyle, type VisibleZone } from './visibleZones';
 
 interface ZonePolygonsProps {
   viewport: Viewport;
@@ -22,29 +21,50 @@ export const OverlaysContext = createContext<Overlays | null>(null);
 
 export const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const TIP_ANCHOR = { x: 0.5, y: 1 };
-const FILL_ALPHA_HEX = Math.round(ZONE_FILL_OPACITY * 255).toString(16);
+
+function addAlpha(hexColor: string, opacity: number): string {
+  return (
+    hexColor +
+    Math.round(opacity * 255)
+      .toString(16)
+      .padStart(2, '0')
+  );
+}
 
 const ZonePolygons = memo(function ZonePolygons({ viewport, visibleZones }: ZonePolygonsProps) {
-  return visibleZones.flatMap(({ zone, screenPolygons }, zIndex) =>
-    screenPolygons.map((rings, index) => {
-      const [outerRing = [], ...holes] = rings.map((ring) =>
-        ring.map((point) => convertToLatLng(unprojectFromScreen(point, viewport))),
-      );
-      return (
-        <Polygon
-          key={`${zone.id}:${index}`}
-          coordinates={outerRing}
-          holes={holes}
-          fillColor={zoneColors[zone.type].fill + FILL_ALPHA_HEX}
-          strokeColor={zoneColors[zone.type].outline}
-          strokeWidth={ZONE_OUTLINE_WIDTH}
-          zIndex={zIndex}
-          // Taps reach the map, which places the pin or selects the top zone.
-          tappable={false}
-        />
-      );
-    }),
-  );
+  const convertPoints = (points: Point[]): LatLng[] =>
+    points.map((point) => convertToLatLng(unprojectFromScreen(point, viewport)));
+
+  return visibleZones.map(({ zone, screenPolygons, splitOutline }, zIndex) => {
+    const { fill, fillOpacity, outline, outlineWidth } = getZoneStyle(zone.type);
+    return (
+      <Fragment key={zone.id}>
+        {screenPolygons.map(([outerRing = [], ...holes], index) => (
+          <Polygon
+            key={index}
+            coordinates={convertPoints(outerRing)}
+            holes={holes.map(convertPoints)}
+            fillColor={addAlpha(fill, fillOpacity)}
+            strokeColor={addAlpha(outline, splitOutline ? 0 : 1)}
+            strokeWidth={outlineWidth}
+            zIndex={zIndex}
+            // Taps reach the map, which places the pin or selects the top zone.
+            tappable={false}
+          />
+        ))}
+        {splitOutline?.map((line, index) => (
+          <Polyline
+            key={index}
+            coordinates={convertPoints(line)}
+            strokeColor={outline}
+            strokeWidth={outlineWidth}
+            zIndex={zIndex}
+            tappable={false}
+          />
+        ))}
+      </Fragment>
+    );
+  });
 });
 
 export function GoogleMapOverlays(): ReactElement {
@@ -62,6 +82,7 @@ export function GoogleMapOverlays(): ReactElement {
           coordinate={convertToLatLng(position)}
           image={positionImage}
           anchor={CENTER_ANCHOR}
+          zIndex={2}
           tracksViewChanges={false}
           tappable={false}
         />
@@ -72,7 +93,7 @@ export function GoogleMapOverlays(): ReactElement {
           coordinate={convertToLatLng(pin)}
           image={pinImage}
           anchor={TIP_ANCHOR}
-          zIndex={2}
+          zIndex={3}
           tracksViewChanges={false}
           draggable={onPinChange !== undefined}
           onDragEnd={({ nativeEvent }) => onPinChange?.(convertFromLatLng(nativeEvent.coordinate))}

@@ -2,8 +2,8 @@ import '../../../../tests/support/setUpGoogleMaps';
 
 import { useNetInfo } from '@react-native-community/netinfo';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
-import NativeMapView, { Marker, Polygon } from 'react-native-maps';
+import { Dimensions, Image } from 'react-native';
+import NativeMapView, { Marker, Polygon, Polyline } from 'react-native-maps';
 import Supercluster from 'react-native-map-clustering/node_modules/supercluster';
 
 import {
@@ -40,6 +40,30 @@ test('draws only the zones in view, the strictest on top', () => {
   expect(screen.UNSAFE_getAllByType(Polygon).map((polygon) => polygon.props.zIndex)).toEqual([
     0, 1,
   ]);
+});
+
+test("keeps Google's logo above the covered area", () => {
+  renderMap({ bottomInset: 72 });
+  expect(getMap().props.mapPadding).toEqual({ top: 72, bottom: 72, left: 0, right: 0 });
+});
+
+test('sends no padding before the native map is ready', () => {
+  render(<GoogleMapView {...baseMapProps} bottomInset={72} />);
+  layOutMap();
+  expect(getMap().props.mapPadding).toBeUndefined();
+});
+
+test('outlines a zone at 180° with lines instead of a stroke', () => {
+  renderMap({ zones: [createSquareZone('no_take', 179.5)], initialBounds: [179, -1, -179, 1] });
+  expect(screen.UNSAFE_getByType(Polygon).props.strokeColor).toMatch(/^#\w{6}00$/);
+  expect(screen.UNSAFE_getAllByType(Polyline)).not.toHaveLength(0);
+});
+
+test('a cluster stops tracking view changes when its image has loaded', () => {
+  renderMap({ markers: [createMarker('a'), createMarker('b')] });
+  expect(getMarkers()[0].props.tracksViewChanges).toBe(true);
+  fireEvent(screen.UNSAFE_getByType(Image), 'loadEnd');
+  expect(getMarkers()[0].props.tracksViewChanges).toBe(false);
 });
 
 test('uses the plain background while offline', () => {

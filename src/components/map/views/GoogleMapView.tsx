@@ -8,10 +8,10 @@ import type { ClusterFeature, default as Supercluster } from 'supercluster';
 import type { Bounds } from '@/lib/coordinates';
 import { getExpandedViewport } from '@/lib/mapClusters';
 import { fitViewport, getViewportBounds, MAX_ZOOM, TILE_SIZE } from '@/lib/mapViewport';
-import type { MapViewProps } from '@/services/device/mapView';
+import type { MapMarker, MapViewProps } from '@/services/device/mapView';
 import { colors } from '@/theme';
 
-import { ClusterDisc, formatClusterLabel } from './ClusterDisc';
+import { GoogleClusterMarker } from './GoogleClusterMarker';
 import {
   convertFromLatLng,
   convertFromRegion,
@@ -35,6 +35,7 @@ function GoogleMap({
   requestedBounds,
   initialBounds,
   isInteractive = true,
+  bottomInset = 0,
   zones = NO_ITEMS,
   markers = NO_ITEMS,
   position,
@@ -84,31 +85,37 @@ function GoogleMap({
     [markers],
   );
 
+  const markersById = useMemo(
+    () => new Map(markers.map((marker) => [marker.id, marker])),
+    [markers],
+  );
+
+  function listClusterMarkers(clusterId: number, limit = Infinity): MapMarker[] {
+    const leaves = indexRef.current?.getLeaves(clusterId, limit) ?? [];
+    return leaves.flatMap((leaf) => markersById.get(leaf.properties.identifier) ?? []);
+  }
+
   function handleClusterPress(clusterId: number): void {
-    const leaves = indexRef.current?.getLeaves(clusterId, Infinity) ?? [];
-    const markerIds = new Set(leaves.map((leaf) => leaf.properties.identifier));
-    const clusterMarkers = markers.filter((marker) => markerIds.has(marker.id));
+    const clusterMarkers = listClusterMarkers(clusterId);
     const expandedViewport = getExpandedViewport(clusterMarkers, viewport);
     if (expandedViewport) mapRef.current?.animateCamera(convertToCamera(expandedViewport));
-    else onMarkersPress?.([...markerIds]);
+    else onMarkersPress?.(clusterMarkers.map((marker) => marker.id));
   }
 
   function renderCluster({ geometry, properties }: ClusterFeature<object>): ReactElement {
     const [longitude, latitude] = geometry.coordinates as [number, number];
+    const { cluster_id: clusterId, point_count: count } = properties;
+    const [firstMarker] = listClusterMarkers(clusterId, 1);
+    const group = firstMarker?.group ?? 'other';
     return (
-      // The count is in the key because a marker that tracks no view changes is drawn only once.
-      <Marker
-        key={`cluster:${properties.cluster_id}:${properties.point_count}`}
-        accessibilityRole="button"
-        accessibilityLabel={formatClusterLabel(properties.point_count)}
+      // A marker that tracks no view changes is not drawn again, so its content is in the key.
+      <GoogleClusterMarker
+        key={`cluster:${clusterId}:${count}:${group}`}
         coordinate={{ latitude, longitude }}
-        anchor={CENTER_ANCHOR}
-        zIndex={1}
-        tracksViewChanges={false}
-        onPress={() => handleClusterPress(properties.cluster_id)}
-      >
-        <ClusterDisc count={properties.point_count} />
-      </Marker>
+        count={count}
+        group={group}
+        onPress={() => handleClusterPress(clusterId)}
+      />
     );
   }
 
@@ -133,6 +140,11 @@ function GoogleMap({
         userInterfaceStyle="light"
         loadingBackgroundColor={colors.sea}
         initialRegion={initialRegion}
+        // Google's terms forbid covering its logo. Equal padding at the top keeps the reported
+        // region centred on the view. Android crashes on padding that arrives before the map.
+        mapPadding={
+          isReady ? { top: bottomInset, bottom: bottomInset, left: 0, right: 0 } : undefined
+        }
         minZoomLevel={MIN_ZOOM}
         maxZoomLevel={MAX_ZOOM}
         scrollEnabled={isInteractive}
@@ -150,7 +162,7 @@ function GoogleMap({
         onRegionChangeComplete={(newRegion) => setRegion(newRegion)}
         onPress={handleMapPress}
         onMarkerPress={({ nativeEvent: { id } }) => {
-          if (markers.some((marker) => marker.id === id)) onMarkersPress?.([id]);
+          if (markersById.has(id)) onMarkersPress?.([id]);
         }}
       >
         {children}

@@ -8,7 +8,7 @@ import { projectToScreen, type Viewport } from '@/lib/mapViewport';
 import type { MapMarker } from '@/services/device/mapView';
 import { colors, radii, shadows, sizes, speciesGroupColors } from '@/theme';
 
-import { CLUSTER_SIZE, ClusterDisc, formatClusterLabel } from './ClusterDisc';
+import { CLUSTER_SIZE, ClusterPin, formatClusterLabel } from './ClusterPin';
 
 interface MarkerLayerProps {
   viewport: Viewport;
@@ -21,6 +21,14 @@ interface MarkerLayerProps {
 function getFrame(coordinates: Coordinates, size: number, viewport: Viewport): ViewStyle {
   const [x, y] = projectToScreen(coordinates, viewport);
   return { position: 'absolute', left: x - size / 2, top: y - size / 2, width: size, height: size };
+}
+
+function SpeciesPin({ group }: Pick<MapMarker, 'group'>): ReactElement {
+  return (
+    <View style={[styles.ring, { backgroundColor: speciesGroupColors[group] }]}>
+      <Illustration name={group} size={30} />
+    </View>
+  );
 }
 
 function MarkerButton(props: {
@@ -60,9 +68,7 @@ export const MarkerLayer = memo(function MarkerLayer({
           frame={getFrame(marker, sizes.touchTarget, viewport)}
           onPress={() => onPress([marker])}
         >
-          <View style={[styles.ring, { backgroundColor: speciesGroupColors[marker.group] }]}>
-            <Illustration name={marker.group} size={32} />
-          </View>
+          <SpeciesPin group={marker.group} />
         </MarkerButton>
       ))}
       {visible.clusters.map((cluster) => (
@@ -72,7 +78,9 @@ export const MarkerLayer = memo(function MarkerLayer({
           frame={getFrame(cluster, CLUSTER_SIZE, viewport)}
           onPress={() => onPress(listClusterMarkers(index, cluster.id))}
         >
-          <ClusterDisc count={cluster.count} />
+          <ClusterPin count={cluster.count}>
+            <SpeciesPin group={listClusterMarkers(index, cluster.id, 1)[0]!.group} />
+          </ClusterPin>
         </MarkerButton>
       ))}
       {position ? (
@@ -93,8 +101,8 @@ export const MarkerLayer = memo(function MarkerLayer({
 const styles = StyleSheet.create({
   artwork: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   ring: {
-    width: 44,
-    height: 44,
+    width: 42,
+    height: 42,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,
@@ -104,18 +112,19 @@ const styles = StyleSheet.create({
   },
   halo: {
     position: 'absolute',
-    inset: 6,
+    inset: 0,
     borderRadius: radii.round,
     backgroundColor: colors.primary,
     opacity: 0.22,
   },
   dot: {
-    width: 20,
-    height: 20,
+    width: 22,
+    height: 22,
     borderRadius: radii.round,
     borderWidth: 3,
     borderColor: colors.surface,
     backgroundColor: colors.primary,
+    boxShadow: shadows.subtle,
   },
   pressed: { transform: [{ scale: 0.9 }] },
 });

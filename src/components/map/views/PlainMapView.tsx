@@ -36,6 +36,7 @@ function PlainMap({
   requestedBounds,
   initialBounds,
   isInteractive = true,
+  bottomInset = 0,
   zones = NO_ITEMS,
   markers = NO_ITEMS,
   land,
@@ -114,7 +115,7 @@ function PlainMap({
         </View>
       </GestureDetector>
       {pin ? <DraggablePin pin={pin} camera={camera} onChange={onPinChange} /> : null}
-      {isInteractive ? <ScaleBar camera={camera} /> : null}
+      {isInteractive ? <ScaleBar camera={camera} bottomInset={bottomInset} /> : null}
     </GestureHandlerRootView>
   );
 }

@@ -7,14 +7,19 @@ import { colors, sizes, spacing, typography } from '@/theme';
 
 import type { MapCamera } from './mapCamera';
 
-export function ScaleBar({ camera }: { camera: MapCamera }): ReactElement {
+interface ScaleBarProps {
+  camera: MapCamera;
+  bottomInset: number;
+}
+
+export function ScaleBar({ camera, bottomInset }: ScaleBarProps): ReactElement {
   const { widthPx, label } = getScaleBar(useStore(camera).current);
   return (
     <View
       accessible
       accessibilityRole="image"
       accessibilityLabel={`Scale bar, ${label}`}
-      style={styles.container}
+      style={[styles.container, { bottom: bottomInset + spacing.xxs }]}
     >
       <View style={[styles.bar, { width: widthPx }]} />
       <Text allowFontScaling={false} style={styles.label}>
@@ -28,7 +33,6 @@ const styles = StyleSheet.create({
   container: {
     position: 'absolute',
     left: sizes.screenMargin,
-    bottom: 2,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xxs,

@@ -1,13 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { G, Line, Path, Text } from 'react-native-svg';
+import Svg, { G, Line, Path, Text, type PathProps } from 'react-native-svg';
 
 import { getGraticule } from '@/lib/mapScale';
-import { formatSvgPath, OVERSCAN_PX, projectVisiblePolygons } from '@/lib/mapShapes';
+import { formatSvgLine, formatSvgPath, OVERSCAN_PX, projectVisiblePolygons } from '@/lib/mapShapes';
 import type { Viewport } from '@/lib/mapViewport';
-import { colors, fonts, spacing, zoneColors } from '@/theme';
+import { colors, fonts, spacing } from '@/theme';
 
-import { ZONE_FILL_OPACITY, ZONE_OUTLINE_WIDTH, type VisibleZone } from './visibleZones';
+import { getZoneStyle, type VisibleZone } from './visibleZones';
 
 interface ShapeLayerProps {
   viewport: Viewport;
@@ -50,6 +50,30 @@ function Graticule({ viewport }: { viewport: Viewport }): ReactElement {
   );
 }
 
+function ZonePaths({ zone, screenPolygons, splitOutline }: VisibleZone): ReactElement {
+  const { fill, fillOpacity, outline, outlineWidth } = getZoneStyle(zone.type);
+  const strokeProps: PathProps = {
+    stroke: outline,
+    strokeWidth: outlineWidth,
+    strokeLinejoin: 'round',
+  };
+  return (
+    <>
+      <Path
+        testID={`zone-${zone.id}`}
+        d={formatSvgPath(screenPolygons)}
+        fill={fill}
+        fillOpacity={fillOpacity}
+        fillRule="evenodd"
+        {...(splitOutline ? null : strokeProps)}
+      />
+      {splitOutline && (
+        <Path d={splitOutline.map(formatSvgLine).join('')} fill="none" {...strokeProps} />
+      )}
+    </>
+  );
+}
+
 export const ShapeLayer = memo(function ShapeLayer({
   viewport,
   visibleZones,
@@ -66,18 +90,8 @@ export const ShapeLayer = memo(function ShapeLayer({
       style={styles.canvas}
     >
       {landPolygons.length === 0 ? <Graticule viewport={viewport} /> : null}
-      {visibleZones.map(({ zone, screenPolygons }) => (
-        <Path
-          key={zone.id}
-          testID={`zone-${zone.id}`}
-          d={formatSvgPath(screenPolygons)}
-          fill={zoneColors[zone.type].fill}
-          fillOpacity={ZONE_FILL_OPACITY}
-          fillRule="evenodd"
-          stroke={zoneColors[zone.type].outline}
-          strokeWidth={ZONE_OUTLINE_WIDTH}
-          strokeLinejoin="round"
-        />
+      {visibleZones.map((visibleZone) => (
+        <ZonePaths key={visibleZone.zone.id} {...visibleZone} />
       ))}
       {landPolygons.length > 0 ? (
         <Path

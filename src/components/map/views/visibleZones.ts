@@ -2,18 +2,33 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { extent, sort } from 'd3-array';
 
 import type { Coordinates } from '@/lib/coordinates';
-import { projectVisiblePolygons, type ScreenPolygon } from '@/lib/mapShapes';
-import type { Viewport } from '@/lib/mapViewport';
+import { projectVisiblePolygons, traceSplitOutline, type ScreenPolygon } from '@/lib/mapShapes';
+import type { Point, Viewport } from '@/lib/mapViewport';
 import type { MapViewProps, MapZone } from '@/services/device/mapView';
+import { zoneColors } from '@/theme';
 
 /** A seasonal closure often lies inside a restricted zone, and the reverse, so they share a layer. */
 const ZONE_LAYERS = { general: 0, seasonal: 1, restricted: 1, no_take: 2 } as const;
-export const ZONE_FILL_OPACITY = 0.8;
-export const ZONE_OUTLINE_WIDTH = 2;
 
 export interface VisibleZone {
   zone: MapZone;
   screenPolygons: ScreenPolygon[];
+  /** Replaces the polygons' own outline where the zone is split at 180°. */
+  splitOutline: Point[][] | null;
+}
+
+interface ZoneStyle {
+  fill: string;
+  fillOpacity: number;
+  outline: string;
+  outlineWidth: number;
+}
+
+/** A general zone can cover the whole view, so it is only a tint behind the stricter zones. */
+export function getZoneStyle(type: MapZone['type']): ZoneStyle {
+  return type === 'general'
+    ? { ...zoneColors[type], fillOpacity: 0.3, outlineWidth: 1.25 }
+    : { ...zoneColors[type], fillOpacity: 0.9, outlineWidth: 2 };
 }
 
 function getBoxArea(screenPolygons: ScreenPolygon[]): number {
@@ -27,7 +42,12 @@ function getBoxArea(screenPolygons: ScreenPolygon[]): number {
 export function selectVisibleZones(zones: readonly MapZone[], viewport: Viewport): VisibleZone[] {
   const visibleZones = zones
     .map((zone) => ({ zone, screenPolygons: projectVisiblePolygons(zone.polygons, viewport) }))
-    .filter(({ screenPolygons }) => screenPolygons.length > 0);
+    .filter(({ screenPolygons }) => screenPolygons.length > 0)
+    .map(({ zone, screenPolygons }) => ({
+      zone,
+      screenPolygons,
+      splitOutline: traceSplitOutline(screenPolygons, viewport),
+    }));
   return sort(
     visibleZones,
     ({ zone }) => ZONE_LAYERS[zone.type],

@@ -1,21 +1,27 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { colors, radii, typography } from '@/theme';
+import { colors, radii, spacing, typography } from '@/theme';
 
 export const CLUSTER_SIZE = 56;
-const DISC_SIZE = 40;
 
 export function formatClusterLabel(count: number): string {
   return `${count} entries`;
 }
 
-export function ClusterDisc({ count }: { count: number }): ReactElement {
+interface ClusterPinProps {
+  count: number;
+  /** The pin of one of the cluster's entries. */
+  children: ReactNode;
+}
+
+/** The count is in a corner, where it stays readable when the position dot is on the pin. */
+export function ClusterPin({ count, children }: ClusterPinProps): ReactElement {
   return (
     // Not flattened, because a native marker takes its size from its first child view.
     <View collapsable={false} style={styles.container}>
-      <View style={styles.halo} />
-      <View style={styles.disc}>
+      {children}
+      <View style={styles.badge}>
         <Text allowFontScaling={false} selectable={false} style={styles.count}>
           {count < 1000 ? count : `${Math.floor(count / 1000)}k`}
         </Text>
@@ -31,22 +37,19 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  halo: {
+  badge: {
     position: 'absolute',
-    inset: 0,
-    borderRadius: radii.round,
-    backgroundColor: colors.primary,
-    opacity: 0.16,
-  },
-  disc: {
-    width: DISC_SIZE,
-    height: DISC_SIZE,
+    top: 0,
+    right: 0,
+    minWidth: 22,
+    height: 22,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: spacing.xxs,
     borderRadius: radii.round,
-    borderWidth: 3,
+    borderWidth: 1.5,
     borderColor: colors.surface,
-    backgroundColor: colors.primary,
+    backgroundColor: colors.text,
   },
-  count: { ...typography.cardTitle, fontSize: 15, color: colors.onPrimary },
+  count: { ...typography.tag, color: colors.surface },
 });
