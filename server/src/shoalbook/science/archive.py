@@ -2,6 +2,7 @@
 
 import math
 from collections.abc import Iterable, Iterator
+from operator import itemgetter
 from uuid import UUID, uuid5
 from zipfile import ZIP_DEFLATED
 
@@ -43,6 +44,7 @@ CELL_RADIUS_M = {FINE_DECIMALS: 785, COARSE_DECIMALS: 7850}
 # A phone's exact accuracy reading could single out an entry.
 ACCURACY_STEP_M = 100
 
+get_cells = itemgetter(*TERMS)
 templates = Environment(
     loader=PackageLoader("shoalbook.science"),
     autoescape=True,
@@ -50,6 +52,11 @@ templates = Environment(
     trim_blocks=True,
     lstrip_blocks=True,
 )
+
+
+def collapse_whitespace(text: str) -> str:
+    """The file has no quoting, so imported text must not contain a tab or a line break."""
+    return " ".join(text.split())
 
 
 def build_occurrence(row: RowMapping) -> dict[str, object]:
@@ -64,9 +71,9 @@ def build_occurrence(row: RowMapping) -> dict[str, object]:
         "occurrenceStatus": "present",
         "samplingProtocol": row["kind"],
         "eventDate": row["month"],
-        "scientificName": row["scientific_name"],
+        "scientificName": collapse_whitespace(row["scientific_name"]),
         "scientificNameID": f"urn:lsid:marinespecies.org:taxname:{row['id']}",
-        "taxonRank": row["rank"].lower(),
+        "taxonRank": collapse_whitespace(row["rank"]).lower(),
         "decimalLatitude": lat,
         "decimalLongitude": lng,
         "geodeticDatum": "EPSG:4326",
@@ -81,8 +88,7 @@ def build_occurrence(row: RowMapping) -> dict[str, object]:
 
 
 def format_line(cells: Iterable[object]) -> str:
-    """The file has no quoting, so whitespace inside a cell is collapsed to single spaces."""
-    return "\t".join(" ".join(str(cell).split()) for cell in cells) + "\n"
+    return "\t".join(map(str, cells)) + "\n"
 
 
 def stream_occurrences(session_factory: sessionmaker[Session]) -> Iterator[bytes]:
@@ -91,10 +97,7 @@ def stream_occurrences(session_factory: sessionmaker[Session]) -> Iterator[bytes
         query = select_occurrences(select_published_entries())
         rows = session.execute(query, execution_options={"yield_per": BATCH_SIZE}).mappings()
         for batch in rows.partitions():
-            yield "".join(
-                format_line(occurrence[term] for term in TERMS)
-                for occurrence in map(build_occurrence, batch)
-            ).encode()
+            yield "".join(format_line(get_cells(build_occurrence(row))) for row in batch).encode()
 
 
 def stream_archive(session_factory: sessionmaker[Session], settings: Settings) -> Iterator[bytes]:

@@ -12,8 +12,8 @@ from sqlalchemy import (
     case,
     cast,
     func,
-    or_,
     select,
+    tuple_,
 )
 from sqlalchemy.orm import Session
 
@@ -73,6 +73,9 @@ def select_shared_entries() -> CTE:
         .join_from(Entry, User, IS_SHARED_ENTRY)
         .join(Species, Species.id == Entry.species_id)
         .cte("shared_entries")
+        # Inlined, it would be rounded again at each use, and unshared entries would reach the
+        # zone lookups.
+        .prefix_with("MATERIALIZED")
     )
 
 
@@ -100,23 +103,26 @@ def select_published_entries() -> CTE:
     decimals = case((is_sparse_catch, COARSE_DECIMALS), else_=FINE_DECIMALS)
     graded = select(ranked, decimals.label("decimals")).cte("graded_entries")
 
-    lat = round_coordinate(graded.c.lat, graded.c.decimals)
-    lng = round_coordinate(graded.c.lng, graded.c.decimals)
-    return (
-        select(
-            *graded.c["user_id", "species_id", "kind", "month", "decimals"],
-            *graded.c["individual_count", "location_accuracy_m"],
-            lat.label("lat"),
-            lng.label("lng"),
-        )
-        .where(
-            or_(
-                graded.c.decimals == FINE_DECIMALS,
-                ~is_catch_in_closed_zone(graded.c.kind, lat, lng),
-            )
-        )
-        .cte("published_entries")
+    positioned = select(
+        *graded.c["user_id", "species_id", "kind", "month", "decimals"],
+        *graded.c["individual_count", "location_accuracy_m"],
+        round_coordinate(graded.c.lat, graded.c.decimals).label("lat"),
+        round_coordinate(graded.c.lng, graded.c.decimals).label("lng"),
+    ).cte("positioned_entries")
+
+    # Coarse cells are few, so each is looked up once instead of once per entry.
+    position = positioned.c["kind", "decimals", "lat", "lng"]
+    coarse_cells = (
+        select(*position)
+        .where(positioned.c.decimals == COARSE_DECIMALS)
+        .distinct()
+        .cte("coarse_cells")
+        .prefix_with("MATERIALIZED")
     )
+    closed_cells = select(coarse_cells).where(
+        is_catch_in_closed_zone(*coarse_cells.c["kind", "lat", "lng"])
+    )
+    return select(positioned).where(tuple_(*position).not_in(closed_cells)).cte("published_entries")
 
 
 def select_occurrences(published: CTE) -> Select[*tuple[Any, ...]]:
