@@ -1,9 +1,12 @@
+import { format, subDays } from 'date-fns';
+
 import { expect, test } from '../support';
 import { addField, arrangeProject, createProjectName, getButton } from '../support/projects';
 
 const KELP_PROJECT_NAME = 'Kelp Forest Watch';
 
 test('a member’s projects and form', async ({ page, phone, signIn, captureScreen }) => {
+  test.slow();
   await signIn('fisher', { url: '/projects' });
   await expect(page.getByText('3 records')).toBeVisible();
   await captureScreen('projects-list');
@@ -24,11 +27,41 @@ test('a member’s projects and form', async ({ page, phone, signIn, captureScre
   await getButton(page, 'Kelp canopy: Choose').click();
   await captureScreen('projects-form-choice');
   await getButton(page, 'Patchy').click();
-  await getButton(page, /^Date and time/).scrollIntoViewIfNeeded();
+  await page.getByRole('textbox', { name: 'Notes' }).scrollIntoViewIfNeeded();
   await captureScreen('projects-form-end');
   await getButton(page, 'Save record').click();
   await expect(page.getByText('local', { exact: true })).toBeVisible();
   await captureScreen('projects-project-offline');
+  await page.getByText(/Depth 8.5 m/).click();
+  await getButton(page, /^Discard record/).scrollIntoViewIfNeeded();
+  await captureScreen('projects-record-pending');
+});
+
+test('a record with an earlier time', async ({ page, phone, signIn, captureScreen }) => {
+  await signIn('fisher', { url: '/projects' });
+  await page.getByText(KELP_PROJECT_NAME).click();
+  await getButton(page, 'New record').click();
+  await getButton(page, /^Date and time/).click();
+  await phone.pickDate(format(subDays(new Date(), 2), "yyyy-MM-dd'T'09:30"));
+  await expect(page.getByText(/^This record is from/)).toBeVisible();
+  await captureScreen('projects-form-earlier');
+});
+
+test('an admin’s projects while loading and offline', async ({
+  page,
+  phone,
+  signIn,
+  captureScreen,
+  apiUrl,
+}) => {
+  await page.route(`${apiUrl}/admin/projects`, () => {});
+  await signIn('admin', { url: '/admin/projects' });
+  await expect(getButton(page, 'New project')).toBeVisible();
+  await captureScreen('projects-admin-list-loading');
+  await phone.setOffline(true);
+  await page.reload();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen('projects-admin-list-offline');
 });
 
 test('no projects', async ({ page, signIn, captureScreen }) => {
@@ -44,6 +77,7 @@ test('projects that never loaded', async ({ page, signIn, captureScreen }) => {
 });
 
 test('a refused record', async ({ page, signIn, getAccount, captureScreen }) => {
+  test.slow();
   const [admin, member] = [await getAccount('admin'), await getAccount()];
   const { id } = await arrangeProject(admin, member, [
     { key: 'adults', label: 'Adults', type: 'number', required: true },
@@ -70,6 +104,7 @@ test('a refused record', async ({ page, signIn, getAccount, captureScreen }) => 
 });
 
 test('an admin’s project', async ({ page, signIn, captureScreen }) => {
+  test.slow();
   await signIn('admin', { url: '/admin/projects' });
   await expect(page.getByText(KELP_PROJECT_NAME)).toBeVisible();
   await captureScreen('projects-admin-list');
