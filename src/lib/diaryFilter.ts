@@ -32,7 +32,7 @@ export function filterEntries(
   let entries: readonly IndexedEntry[] =
     speciesKey === null ? index.entries : (index.totalsBySpeciesKey.get(speciesKey)?.entries ?? []);
   if (kind !== null) {
-    entries = entries.filter(({ entry }) => entry.kind === kind);
+    entries = entries.filter((indexedEntry) => indexedEntry.kind === kind);
   }
   if (dayRange !== null) {
     const { firstDay, lastDay } = dayRange;

@@ -7,6 +7,8 @@ import { getSpeciesKey } from './species';
 export interface IndexedEntry {
   type: 'entry';
   entry: Entry;
+  /** Copied, so that a filter need not read entries that are scattered in memory. */
+  kind: Entry['kind'];
   /** The local day where the entry was made, counted from 1 January 1970. */
   dayNumber: number;
   speciesKey: string;
@@ -43,7 +45,8 @@ function indexEntry(entry: Entry): IndexedEntry {
   if (!indexedEntry) {
     const localTime = Date.parse(entry.observedAt) + entry.utcOffsetMinutes * millisecondsInMinute;
     const dayNumber = Math.floor(localTime / millisecondsInDay);
-    indexedEntry = { type: 'entry', entry, dayNumber, speciesKey: getSpeciesKey(entry) };
+    const speciesKey = getSpeciesKey(entry);
+    indexedEntry = { type: 'entry', entry, kind: entry.kind, dayNumber, speciesKey };
     indexedEntryCache.set(entry, indexedEntry);
   }
   return indexedEntry;
