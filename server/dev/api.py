@@ -1,5 +1,6 @@
 """The development API: `python -m dev.api`."""
 
+import gc
 import os
 
 import uvicorn
@@ -42,6 +43,7 @@ def run_api() -> None:
         mailer=PrintingMailer(),
         redis_url=os.environ.get("REDIS_URL") or None,
     )
+    gc.freeze()  # As in shoalbook.main.
     uvicorn.run(
         app,
         host=os.environ.get("API_HOST") or "127.0.0.1",

@@ -1,5 +1,7 @@
 """The production API: `uvicorn shoalbook.main:app`."""
 
+import gc
+
 from shoalbook.application import create_application
 from shoalbook.context import create_context
 from shoalbook.logs import configure_logging
@@ -11,3 +13,5 @@ settings = load_settings(ProductionSettings)
 app = create_application(
     create_context(settings=settings, mailer=SmtpMailer(settings), redis_url=settings.redis_url)
 )
+# Otherwise each full collection scans all imported objects, and pauses every request.
+gc.freeze()
