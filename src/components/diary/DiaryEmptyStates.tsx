@@ -10,7 +10,7 @@ const EMPTY_MESSAGES: Record<Restore['status'], string> = {
   finished: 'Log your first sighting or catch. It saves on your phone, even with no signal.',
   running: 'Checking for earlier entries. You can log a new one now.',
   offline: 'You can log with no signal. Any earlier entries appear once you’re online.',
-  failed: 'You can still log new ones.',
+  failed: 'You can log a sighting or catch meanwhile.',
 };
 
 interface EmptyDiaryProps {

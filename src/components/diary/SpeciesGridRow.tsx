@@ -33,7 +33,12 @@ function SpeciesCard({ total, speciesById, today }: SpeciesCardProps): ReactElem
         <Illustration name={group} size={92} />
       </View>
       <View style={styles.texts}>
-        <AppText variant="cardTitle" numberOfLines={2} style={styles.name}>
+        <AppText
+          variant="cardTitle"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
+          style={styles.name}
+        >
           {name}
         </AppText>
         <AppText

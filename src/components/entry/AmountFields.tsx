@@ -40,7 +40,11 @@ export function AmountFields({ form }: { form: EntryFields }): ReactElement {
   return (
     <View style={styles.section}>
       <View style={styles.row}>
-        <CountStepper {...bindField('count')} error={form.getError('count')} style={styles.count} />
+        <CountStepper
+          {...bindField('count')}
+          error={form.getError('count')}
+          style={[styles.count, { flexBasis: COUNT_WIDTH * fontScale }]}
+        />
         <View style={[styles.measures, { flexBasis: measures.length * MEASURE_WIDTH * fontScale }]}>
           {measures.map(({ name, label }) => (
             <NumberField
@@ -66,7 +70,7 @@ export function AmountFields({ form }: { form: EntryFields }): ReactElement {
 const styles = StyleSheet.create({
   section: { gap: spacing.xxs },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, rowGap: spacing.sm },
-  count: { flexGrow: 1, flexBasis: COUNT_WIDTH },
+  count: { flexGrow: 1, flexShrink: 1 },
   measures: { flexGrow: 3, flexShrink: 1, flexDirection: 'row', gap: spacing.xs },
   measure: { flex: 1 },
 });

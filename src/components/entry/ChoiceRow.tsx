@@ -37,8 +37,7 @@ export function ChoiceRow({ name, value, onChange, error }: ChoiceRowProps): Rea
     <Field error={error} style={[formRowStyles.row, error !== undefined && formRowStyles.invalid]}>
       <ListRow
         icon={icon}
-        title={text || label}
-        value={text ? undefined : 'Optional'}
+        title={text || `Add ${label.toLowerCase()}`}
         accessibilityLabel={`${label}: ${text || 'not set'}`}
         onPress={() => setIsOpen(true)}
       />

@@ -25,6 +25,8 @@ import { colors, radii, shadows, sizes, spacing } from '@/theme';
 import { NumberField } from './NumberField';
 
 const VIEW_RADIUS_DEGREES = 0.08;
+/** A larger banner would cover the pin. */
+const MAX_BANNER_FONT_SCALE = 1.3;
 const AXIS_FIELDS = [
   { axis: 'lat', label: 'Latitude', hint: 'South is minus' },
   { axis: 'lng', label: 'Longitude', hint: 'West is minus' },
@@ -154,8 +156,16 @@ function PickerContent({
           onBoundsChange={setBounds}
         />
         <View style={styles.banner}>
-          {pin && zone && <AppText variant="bodyStrong">{zone.name}</AppText>}
-          <AppText variant="caption" color={colors.textSecondary}>
+          {pin && zone && (
+            <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}>
+              {zone.name}
+            </AppText>
+          )}
+          <AppText
+            variant="caption"
+            color={colors.textSecondary}
+            maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}
+          >
             {instruction}
           </AppText>
         </View>

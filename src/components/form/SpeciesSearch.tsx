@@ -92,7 +92,7 @@ function SearchContent({
           label="Search species"
           isLabelHidden
           icon={MagnifyingGlassIcon}
-          placeholder="Common or scientific name"
+          placeholder="Search by name"
           autoFocus
           autoCorrect={false}
           returnKeyType="search"

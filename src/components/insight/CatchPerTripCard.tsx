@@ -91,7 +91,7 @@ export function CatchPerTripCard({ catchPerTrip }: { catchPerTrip: CatchPerTrip 
   return (
     <Card
       title="Catch per trip"
-      accessory={<Caption>{`${formatNumber(trips.at(-1)?.catchCount ?? 0)} last trip`}</Caption>}
+      accessory={<Caption>{`Last trip: ${formatNumber(trips.at(-1)?.catchCount ?? 0)}`}</Caption>}
     >
       <Chart summary={describeTrips(plottedTrips)} height={CHART_HEIGHT}>
         {(width) => drawLine(plottedTrips, width)}
