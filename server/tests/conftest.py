@@ -1,7 +1,6 @@
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-import jwt
 import pytest
 from fastapi.testclient import TestClient
 
@@ -11,9 +10,10 @@ from dev.settings import create_development_settings
 from shoalbook.application import create_application
 from shoalbook.auth.sessions import create_session_token
 from shoalbook.context import create_context
-from shoalbook.models import metadata
 from shoalbook.organisations.service import grant_admin
 from shoalbook.users.service import get_or_create_user
+from tests.support.auth import build_headers, read_claims
+from tests.support.database import delete_all_rows
 
 
 @dataclass
@@ -25,11 +25,11 @@ class SignedInUser:
 
     @property
     def headers(self):
-        return {"Authorization": f"Bearer {self.token}"}
+        return build_headers(self.token)
 
     @property
     def session_id(self):
-        return UUID(jwt.decode(self.token, options={"verify_signature": False})["sid"])
+        return UUID(read_claims(self.token)["sid"])
 
 
 @pytest.fixture(scope="session")
@@ -51,8 +51,7 @@ def context(database_url, mailer, tmp_path):
     context = create_context(settings=settings, mailer=mailer, redis_url=None)
     yield context
     with context.session_factory.begin() as session:
-        for table in reversed(metadata.sorted_tables):
-            session.execute(table.delete())
+        delete_all_rows(session)
     context.session_factory.kw["bind"].dispose()
 
 

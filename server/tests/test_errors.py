@@ -1,9 +1,9 @@
 from fastapi.testclient import TestClient
 
+from dev.processes import find_free_port
 from dev.settings import create_development_settings
 from shoalbook.application import create_application
 from shoalbook.context import create_context
-from tests.support.processes import find_free_port
 
 
 def test_unexpected_error_has_the_common_shape(context):

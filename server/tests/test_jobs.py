@@ -1,22 +1,17 @@
 import pytest
-from sqlalchemy import func, select
 
 from shoalbook.auth.models import AuthSession, EmailCode
 from shoalbook.jobs import create_celery
 from shoalbook.media.models import Media
 from tests.support.auth import post_code_request, verify_code
 from tests.support.clock import shift_time
+from tests.support.database import count_rows
 from tests.support.media import upload_photo
 
 
 @pytest.fixture
 def celery(context):
     return create_celery(settings=context.settings, broker_url="memory://")
-
-
-def count_rows(context, model):
-    with context.session_factory() as session:
-        return session.scalar(select(func.count()).select_from(model))
 
 
 def test_every_sweep_is_scheduled(celery):

@@ -1,19 +1,20 @@
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
+from dev.processes import wait_until
 from shoalbook.account.deletion import ErasureError, process_deletions
 from shoalbook.account.models import DeletionRequest
 from shoalbook.community.models import Post
 from shoalbook.events.models import Event
 from shoalbook.models import metadata
+from shoalbook.users.models import User
 from tests.support.auth import build_headers, sign_in_with_code
 from tests.support.database import find_columns_containing
 from tests.support.entries import build_entry
 from tests.support.media import upload_photo
 from tests.support.modules import run_module, start_module
-from tests.support.processes import wait_until
 
 
 def request_deletion(client, user):
@@ -62,6 +63,12 @@ def test_token_still_reports_the_deletion_after_the_erasure(client, context, use
     request_deletion(client, user)
     run_sweep(context)
     assert client.get("/me", headers=user.headers).json()["code"] == "account_deleted"
+
+
+def test_token_of_an_account_that_a_restore_lost_does_not_report_a_deletion(client, context, user):
+    with context.session_factory.begin() as session:
+        session.execute(delete(User))
+    assert client.get("/me", headers=user.headers).json()["code"] == "invalid_token"
 
 
 def test_request_disconnects_every_session(client, user, sign_in, disconnected_session_ids):

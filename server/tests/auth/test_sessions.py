@@ -5,7 +5,7 @@ import jwt
 import pytest
 
 from shoalbook.api import create_api
-from tests.support.auth import build_headers
+from tests.support.auth import build_headers, read_claims
 from tests.support.clock import shift_time
 
 PUBLIC_OPERATIONS = {
@@ -50,7 +50,7 @@ def test_private_routes_refuse_a_revoked_token(client, admin):
     ("key", "algorithm"), [(jwt.Key.load("k" * 32, "HS256"), "HS256"), (None, "none")]
 )
 def test_private_routes_refuse_a_forged_token(client, admin, key, algorithm):
-    claims = jwt.decode(admin.token, options={"verify_signature": False})
+    claims = read_claims(admin.token)
     headers = build_headers(jwt.encode(claims, key, algorithm))
     assert find_operations_that_accept(client, headers) == []
 

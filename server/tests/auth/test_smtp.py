@@ -7,11 +7,11 @@ import pytest
 from aiosmtpd.controller import Controller
 from fastapi.testclient import TestClient
 
+from dev.processes import find_free_port
 from shoalbook.application import create_application
 from shoalbook.mail import SmtpMailer
 from shoalbook.settings import SmtpSettings
 from tests.support.auth import EMAIL, post_code_request, verify_code
-from tests.support.processes import find_free_port
 
 
 class RecordingHandler:

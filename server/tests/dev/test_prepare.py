@@ -1,8 +1,8 @@
 from sqlalchemy import func, select
 
+from dev.processes import find_free_port
 from shoalbook.models import metadata
 from tests.support.modules import run_module
-from tests.support.processes import find_free_port
 
 
 def count_rows_by_table(context):

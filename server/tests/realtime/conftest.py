@@ -1,11 +1,11 @@
 from contextlib import ExitStack, contextmanager
 from queue import Queue
 
-import httpx2
 import pytest
 import socketio
 
-from tests.support.processes import TIMEOUT_SECONDS, run_api, run_redis, wait_until
+from dev.processes import TIMEOUT_SECONDS, run_development_api, wait_until
+from tests.support.servers import create_http_client, run_redis
 
 PREVIEW_ORIGIN = "http://localhost:8081"
 
@@ -37,12 +37,12 @@ def open_api(database_url, tmp_path_factory):
     @contextmanager
     def open_api_client(redis_url=None):
         with (
-            run_api(
+            run_development_api(
                 database_url=database_url,
                 media_directory=tmp_path_factory.mktemp("media"),
                 redis_url=redis_url,
             ) as server,
-            httpx2.Client(base_url=server.url, timeout=TIMEOUT_SECONDS, trust_env=False) as client,
+            create_http_client(server) as client,
         ):
             yield client
 

@@ -1,6 +1,6 @@
 from tests.support.community import create_post, like_post
-from tests.support.processes import run_redis
 from tests.support.reports import post_report
+from tests.support.servers import run_redis
 
 
 def test_event_reaches_a_socket_of_another_process(api_pair, connect_socket, user):

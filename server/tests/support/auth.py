@@ -1,5 +1,7 @@
 import re
 
+import jwt
+
 EMAIL = "marisol@example.org"
 
 
@@ -33,3 +35,7 @@ def get_wrong_code(code):
 
 def build_headers(token):
     return {"Authorization": f"Bearer {token}"}
+
+
+def read_claims(token):
+    return jwt.decode(token, options={"verify_signature": False})

@@ -1,4 +1,17 @@
 from psycopg import sql
+from sqlalchemy import func, select
+
+from shoalbook.models import metadata
+
+
+def delete_all_rows(session):
+    for table in reversed(metadata.sorted_tables):
+        session.execute(table.delete())
+
+
+def count_rows(context, model):
+    with context.session_factory() as session:
+        return session.scalar(select(func.count()).select_from(model))
 
 
 def find_columns_containing(context, text):

@@ -5,19 +5,23 @@ import subprocess
 import sys
 from contextlib import contextmanager
 
-from tests.support.processes import SERVER_DIRECTORY
+from dev.processes import SERVER_DIRECTORY
 
 RUN_TIMEOUT_SECONDS = 300
+
+
+def extend_libpq_environment(environment):
+    libpq_environment = {name: value for name, value in os.environ.items() if name.startswith("PG")}
+    return {**libpq_environment, **environment}
 
 
 @contextmanager
 def start_module(*arguments, environment):
     """Yield the process, with its merged output in `stdout`, and stop it afterwards."""
-    libpq_environment = {name: value for name, value in os.environ.items() if name.startswith("PG")}
     with subprocess.Popen(
         [sys.executable, "-m", *arguments],
         cwd=SERVER_DIRECTORY,
-        env={**libpq_environment, **environment},
+        env=extend_libpq_environment(environment),
         stdout=subprocess.PIPE,
         stderr=subprocess.STDOUT,
         text=True,
