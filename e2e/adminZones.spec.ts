@@ -34,7 +34,7 @@ test('a zone keeps its typed rule through a changed boundary, until it is delete
   await openZoneEditor(page, zoneName);
   await page.getByLabel('Main rule').fill('No anchoring on the reef.');
   await tapButton(page, 'Save zone');
-  await expect(page.getByText('No-take · 1 rule', { exact: true })).toBeVisible();
+  await expect(page.getByText('1 rule', { exact: true })).toBeVisible();
 
   const changedBounds = [175.1, -36.9, 175.3, -36.8] as const;
   const changedFeature = createFeature(zoneName, 'Marine Reserve', changedBounds);
