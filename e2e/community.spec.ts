@@ -11,14 +11,19 @@ test('a second user sees a post, a like and a comment arrive live', async ({
   page,
   createPhone,
   createMember,
+  isolateFeed,
   signIn,
 }) => {
   const text = createPostText();
+  const author = await createMember('Ines');
+  const earlierPost = await publishPost(author, 'Fog until noon');
   const readerPhone = await createPhone();
   const readerPage = readerPhone.page;
+  await isolateFeed(page, [author]);
+  await isolateFeed(readerPage, [author]);
   await signIn(await createMember('Noor'), { url: '/community', phone: readerPhone });
-  await expect(readerPage.getByRole('article').first()).toBeVisible();
-  await signIn(await createMember('Ines'), { url: '/community' });
+  await expect(getPostCard(readerPage, earlierPost.body)).toBeVisible();
+  await signIn(author, { url: '/community' });
 
   await page.getByRole('button', { name: 'Post', exact: true }).click();
   await page.getByLabel('Your post').fill(text);
@@ -45,10 +50,13 @@ test('a post that failed offline keeps its text and photo across a restart', asy
   page,
   phone,
   createMember,
+  isolateFeed,
   signIn,
 }) => {
   const text = createPostText();
-  await signIn(await createMember('Ines'), { url: '/posts/new' });
+  const author = await createMember('Ines');
+  await isolateFeed(page, [author]);
+  await signIn(author, { url: '/posts/new' });
   await page.getByLabel('Your post').fill(text);
   await page.getByRole('button', { name: 'Add photo' }).click();
   await phone.pickPhoto(page.getByRole('button', { name: 'Choose from library' }));
@@ -69,10 +77,13 @@ test('three reports hide a post, and an admin restores it', async ({
   page,
   createPhone,
   createMember,
+  isolateFeed,
   signIn,
 }) => {
   const text = createPostText();
-  const post = await publishPost(await createMember('Ines'), text);
+  const author = await createMember('Ines');
+  const post = await publishPost(author, text);
+  await isolateFeed(page, [author]);
   await reportPost(await createMember('Noor'), post.id, 'spam');
   await reportPost(await createMember('Kai'), post.id, 'spam');
   await signIn(await createMember('Lee'), { url: '/community' });
@@ -99,13 +110,19 @@ test('three reports hide a post, and an admin restores it', async ({
 test('a new post does not move a scrolled feed until the reader asks for it', async ({
   page,
   createMember,
+  isolateFeed,
   signIn,
 }) => {
   const text = createPostText();
   const author = await createMember('Ines');
+  for (let day = 1; day <= 8; day += 1) {
+    await publishPost(author, `Day ${day} of the survey`);
+  }
+  await isolateFeed(page, [author]);
   await signIn(await createMember('Noor'), { url: '/community' });
-  const readCard = getPostCard(page, 'Switched to circle hooks');
+  const readCard = getPostCard(page, 'Day 6 of the survey');
   await readCard.evaluate((card) => card.scrollIntoView());
+  await expect(getPostCard(page, 'Day 8 of the survey')).not.toBeInViewport();
   const expectedBox = await readCard.boundingBox();
 
   await publishPost(author, text);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect } from '../support';
-import { getPostCard, publishPost, reportPost, test } from '../support/community';
+import { FEED_URL_PATTERN, getPostCard, publishPost, reportPost, test } from '../support/community';
 
 test('feed and comments', async ({ page, phone, signIn, captureScreen }) => {
   await signIn('fisher', { url: '/community' });
@@ -21,12 +21,19 @@ test('feed and comments', async ({ page, phone, signIn, captureScreen }) => {
   await phone.setOffline(true);
   await expect(page.getByText('These are the posts you last loaded.')).toBeVisible();
   await captureScreen('community-offline');
+
+  await page
+    .getByRole('button', { name: /^Comment, / })
+    .nth(1)
+    .click();
+  await page.getByLabel('Your comment').fill('Which size do you use?');
+  await page.getByRole('button', { name: 'Send comment' }).click();
+  await expect(page.getByRole('alert').last()).toBeVisible();
+  await captureScreen('community-comments-offline');
 });
 
-test('feed without posts', async ({ page, phone, signIn, captureScreen }) => {
-  await page.route(/\/posts(\?|$)/, (route) =>
-    route.fulfill({ json: { posts: [], nextCursor: null } }),
-  );
+test('feed without posts', async ({ page, phone, isolateFeed, signIn, captureScreen }) => {
+  await isolateFeed(page, []);
   await signIn('fresh', { url: '/community', fault: { kind: 'serverError', route: 'GET /posts' } });
   await expect(page.getByText('That didn’t load')).toBeVisible();
   await captureScreen('community-error');
@@ -35,6 +42,13 @@ test('feed without posts', async ({ page, phone, signIn, captureScreen }) => {
   await page.reload();
   await expect(page.getByText('No posts yet')).toBeVisible();
   await captureScreen('community-empty');
+});
+
+test('feed while loading', async ({ page, signIn, captureScreen }) => {
+  await page.route(FEED_URL_PATTERN, () => {});
+  await signIn('fresh', { url: '/community' });
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen('community-loading');
 });
 
 test('composer', async ({ page, phone, signIn, captureScreen }) => {
@@ -57,9 +71,17 @@ test('composer', async ({ page, phone, signIn, captureScreen }) => {
   await captureScreen('community-composer-leave');
 });
 
-test('new posts, reporting and blocking', async ({ page, createMember, signIn, captureScreen }) => {
+test('new posts, reporting and blocking', async ({
+  page,
+  createMember,
+  isolateFeed,
+  signIn,
+  captureScreen,
+}) => {
   const text = 'Cheap outboards, message me for prices';
   const author = await createMember('Maximiliana Featherstonehaugh-Ortiz');
+  await publishPost(author, 'Fog until noon, then flat calm all the way to the islands.');
+  await isolateFeed(page, [author]);
   await signIn('fresh', { url: '/community' });
   await expect(page.getByRole('article').first()).toBeVisible();
   await publishPost(author, text);
@@ -67,9 +89,7 @@ test('new posts, reporting and blocking', async ({ page, createMember, signIn, c
   await captureScreen('community-new-posts');
 
   await page.getByRole('button', { name: 'New posts' }).click();
-  const menuButton = getPostCard(page, text)
-    .first()
-    .getByRole('button', { name: /^Options/ });
+  const menuButton = getPostCard(page, text).getByRole('button', { name: /^Options/ });
   await menuButton.click();
   await captureScreen('community-menu');
   await page.getByRole('button', { name: /Report post/ }).click();

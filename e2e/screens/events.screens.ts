@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect } from '../support';
 import { publishEvent, test } from '../support/community';
 
@@ -21,6 +23,18 @@ test('events of a member', async ({ page, signIn, captureScreen }) => {
   await captureScreen('events-detail');
   await page.getByText(/° N, /).scrollIntoViewIfNeeded();
   await captureScreen('events-detail-map');
+});
+
+test('events that are missing', async ({ page, phone, apiUrl, signIn, captureScreen }) => {
+  await page.route(`${apiUrl}/events`, (route) => route.fulfill({ json: { events: [] } }));
+  await signIn('fresh', { url: '/events', fault: { kind: 'serverError', route: 'GET /events' } });
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await captureScreen('events-error');
+
+  await phone.setFault(null);
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByText('No events coming up')).toBeVisible();
+  await captureScreen('events-empty');
 });
 
 test('my events', async ({ page, createMember, organiser, signIn, captureScreen }) => {
@@ -65,4 +79,23 @@ test('events of an admin', async ({ page, signIn, captureScreen }) => {
   await page.getByRole('button', { name: 'Publish event' }).click();
   await expect(page.getByText('Give the event a title')).toBeVisible();
   await captureScreen('events-admin-invalid');
+});
+
+test('an admin of two organisations', async ({
+  page,
+  apiUrl,
+  organiser,
+  signIn,
+  captureScreen,
+}) => {
+  const organisations = [
+    ...organiser.user.organisations,
+    { id: randomUUID(), name: 'Santa Barbara Channel Kelp Forest Restoration Society' },
+  ];
+  await page.route(`${apiUrl}/me`, (route) =>
+    route.fulfill({ json: { ...organiser.user, organisations } }),
+  );
+  await signIn(organiser, { url: '/admin/events/new' });
+  await page.getByRole('radio', { name: /Kelp Forest/ }).click();
+  await captureScreen('events-admin-organisation');
 });

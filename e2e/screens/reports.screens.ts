@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import type { AdminReportPage, ZoneChangesResponse } from '@/services/api/generated';
 
 import { expect, POSITIONS, test } from '../support';
@@ -44,9 +46,42 @@ test('a report in another zone', async ({ page, signIn, captureScreen }) => {
   const { zones }: ZoneChangesResponse = await (await api.get('/zones')).json();
   const zone = zones.find(({ name }) => name.startsWith('Scorpion'));
   await page.goto(`/reports/new?zoneId=${zone?.id}`);
-  await page.getByText('Where was it?').waitFor();
-  await page.getByText('Place a pin').scrollIntoViewIfNeeded();
+  const positionRow = page.getByText('Place a pin in Scorpion');
+  await positionRow.scrollIntoViewIfNeeded();
   await captureScreen('reports-form-zone');
+
+  await positionRow.click();
+  await captureScreen('reports-form-zone-picker');
+});
+
+test('a report that is sending, then rejected', async ({ page, apiUrl, signIn, captureScreen }) => {
+  const heldRoute = new Promise<Route>((resolve) => void page.route(`${apiUrl}/reports`, resolve));
+  await signIn('fresh', { url: '/reports/new' });
+  await fillReport(page);
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await expect(page.getByText('Sending your report')).toBeVisible();
+  await captureScreen('reports-sending');
+
+  const route = await heldRoute;
+  await route.fulfill({ status: 422, json: { code: 'invalid_request', message: 'Simulated' } });
+  await expect(page.getByText('Shoalbook couldn’t accept this report')).toBeVisible();
+  await captureScreen('reports-rejected');
+});
+
+test('a report that fails', async ({ page, signIn, captureScreen }) => {
+  await page.clock.install();
+  const fault = { kind: 'serverError', route: 'POST /reports' } as const;
+  await signIn('fresh', { url: '/reports/new', fault });
+  await fillReport(page);
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await expect(page.getByText(/will try again shortly/)).toBeVisible();
+  await captureScreen('reports-retrying');
+
+  await expect(async () => {
+    await page.clock.fastForward('01:00:00');
+    await expect(page.getByText('Couldn’t send your report')).toBeVisible({ timeout: 1000 });
+  }).toPass();
+  await captureScreen('reports-failed');
 });
 
 test('the report limit', async ({ page, signIn, captureScreen }) => {
@@ -108,6 +143,14 @@ test('the admin console', async ({ page, signIn, captureScreen }) => {
 
   await page.getByRole('button', { name: 'Change status' }).click();
   await captureScreen('reports-admin-status');
+});
+
+test('an empty queue', async ({ page, apiUrl, signIn, captureScreen }) => {
+  const json: AdminReportPage = { reports: [], nextCursor: null };
+  await page.route(`${apiUrl}/admin/reports*`, (route) => route.fulfill({ json }));
+  await signIn('admin', { url: '/admin/reports' });
+  await expect(page.getByText('No reports yet')).toBeVisible();
+  await captureScreen('reports-admin-queue-empty');
 });
 
 test('the admin console for a member', async ({ page, signIn, captureScreen }) => {

@@ -6,14 +6,19 @@ import type {
   AbuseReason,
   CreateEventRequest,
   EventResponse,
+  PostPage,
   PostResponse,
 } from '@/services/api/generated';
 
 import { test as base, type Account } from '.';
 
+export const FEED_URL_PATTERN = /\/posts(\?|$)/;
+
 interface CommunityFixtures {
   /** A fresh account whose posts and RSVPs are removed when the test ends. */
   createMember: (displayName: string) => Promise<Account>;
+  /** Limits the feed on `page` to the posts of `authors`, so that no other test's post moves it. */
+  isolateFeed: (page: Page, authors: readonly Account[]) => Promise<void>;
   /** The admin, and a unique title. Events with that title are cancelled when the test ends. */
   organiser: Account & { eventTitle: string };
 }
@@ -32,6 +37,23 @@ export const test = base.extend<CommunityFixtures>({
     await Promise.all(
       members.map(({ api }) => api.post('/me/deletion', { failOnStatusCode: true })),
     );
+  },
+
+  async isolateFeed({}, use) {
+    const pages: Page[] = [];
+    await use(async (page, authors) => {
+      pages.push(page);
+      await page.route(FEED_URL_PATTERN, async (route) => {
+        if (route.request().method() !== 'GET') return route.continue();
+        const response = await route.fetch();
+        const feed: PostPage = await response.json();
+        const posts = feed.posts.filter(({ author }) =>
+          authors.some(({ user }) => user.id === author.id),
+        );
+        await route.fulfill({ response, json: { ...feed, posts } });
+      });
+    });
+    await Promise.all(pages.map((page) => page.unrouteAll({ behavior: 'ignoreErrors' })));
   },
 
   async organiser({ getAccount }, use) {
