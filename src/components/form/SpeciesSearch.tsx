@@ -198,6 +198,7 @@ const styles = StyleSheet.create({
   heading: { paddingTop: spacing.sm, paddingBottom: spacing.xxs },
   freeText: {
     marginTop: spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.input,
     backgroundColor: colors.background,
   },
