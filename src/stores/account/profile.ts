@@ -10,7 +10,6 @@ import {
   type ProfileChanges,
 } from '@/lib/profile';
 import { renewSession } from '@/services/api/auth';
-import type { ApiClient } from '@/services/api/client';
 import { fetchProfile, sendProfileChanges } from '@/services/api/profile';
 import type { KeyValueStorage } from '@/services/device/storage';
 import { readValue, writeValue } from '@/services/storage/storedFormat';
