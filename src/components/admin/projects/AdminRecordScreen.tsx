@@ -35,7 +35,7 @@ export function AdminRecordScreen({ projectId, recordId }: AdminRecordScreenProp
   }
 
   return (
-    <Screen title="Record">
+    <Screen title="Record" hasBackdrop>
       <QueryContent query={query}>{renderRecord}</QueryContent>
     </Screen>
   );

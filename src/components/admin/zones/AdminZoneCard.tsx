@@ -34,9 +34,7 @@ export const AdminZoneCard = memo(function AdminZoneCard({
     <Touchable onPress={() => router.navigate(`/admin/zones/${zone.id}`)} style={styles.card}>
       <IconBadge {...appearance} size={48} />
       <View style={styles.texts}>
-        <AppText variant="cardTitle" numberOfLines={3}>
-          {zone.name}
-        </AppText>
+        <AppText variant="cardTitle">{zone.name}</AppText>
         {organisationName !== undefined && (
           <AppText variant="caption" color={colors.textSecondary}>
             {organisationName}
