@@ -18,3 +18,12 @@ input,
 textarea {
   outline: none;
 }
+
+/*
+ * A covered screen keeps its layout on a phone, but has `display: none` here. FlashList would then
+ * measure every row as 0 px high, and mount all rows of a long diary or feed.
+ */
+div[style*='display: none']:has([data-testid='entry-row'], article) {
+  display: flex !important;
+  visibility: hidden;
+}
