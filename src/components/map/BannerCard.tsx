@@ -1,7 +1,7 @@
 import type { Icon } from 'phosphor-react-native';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { IconBadge } from '@/components/common/IconBadge';
@@ -10,6 +10,8 @@ import { colors, radii, shadows, spacing, tones, type Tone } from '@/theme';
 
 /** The banner floats over the map and cannot scroll, so its text grows less than other text. */
 const TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: 1.4 };
+/** Below this window width, the icons give their room to the zone's name. */
+const MIN_FULL_WIDTH = 360;
 
 export interface BannerCardProps {
   icon: Icon;
@@ -30,9 +32,11 @@ export function BannerCard({
   onPress,
 }: BannerCardProps): ReactElement {
   const hasOverline = overline !== undefined;
+  const isNarrow = useWindowDimensions().width < MIN_FULL_WIDTH;
+  const cardStyle = [styles.card, isNarrow && styles.narrowCard];
   const content = (
     <>
-      <IconBadge icon={icon} tone={tone} size={44} />
+      <IconBadge icon={icon} tone={tone} size={isNarrow ? 32 : 44} />
       <View style={styles.texts}>
         {hasOverline && (
           <AppText variant="caption" color={colors.textSecondary} {...TEXT_PROPS}>
@@ -54,15 +58,15 @@ export function BannerCard({
   );
   if (!onPress) {
     return (
-      <View accessible testID="zone-banner" style={styles.card}>
+      <View accessible testID="zone-banner" style={cardStyle}>
         {content}
       </View>
     );
   }
   return (
-    <Touchable testID="zone-banner" onPress={() => onPress()} style={styles.card}>
+    <Touchable testID="zone-banner" onPress={() => onPress()} style={cardStyle}>
       {content}
-      <CaretRightIcon size={18} color={colors.textSecondary} />
+      {!isNarrow && <CaretRightIcon size={18} color={colors.textSecondary} />}
     </Touchable>
   );
 }
@@ -79,5 +83,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,
   },
+  narrowCard: { gap: spacing.xs, paddingHorizontal: spacing.sm },
   texts: { flex: 1 },
 });
