@@ -14,6 +14,7 @@ export function PreviewMapView(props: MapViewProps): ReactElement {
       <PlainMapView {...props} land={coastline.geometry.coordinates} />
       <AppText
         color={colors.textSecondary}
+        maxFontSizeMultiplier={1}
         style={[
           styles.attribution,
           { bottom: props.isInteractive === false ? (props.bottomInset ?? 0) : 0 },
