@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
@@ -10,6 +10,9 @@ import { REPORT_CATEGORY_LABELS, REPORT_STATUS_LABELS } from '@/lib/report';
 import { formatRefCode } from '@/lib/reportCode';
 import type { AdminReport } from '@/services/api/generated';
 import { colors, spacing } from '@/theme';
+
+/** Above this font scale, a label beside its value would break inside a word. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
 
 /** `zoneName` is joined, not stored. A column that the server adds fails the type check here. */
 type StoredFieldName = Exclude<keyof AdminReport, 'zoneName'>;
@@ -38,6 +41,7 @@ function describeStoredFields(
 
 export function StoredFieldsCard({ report }: { report: AdminReport }): ReactElement {
   const fields = Object.values(describeStoredFields(report));
+  const hasTwoColumns = useWindowDimensions().fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
   return (
     <Card title="Everything that is stored">
       <IdentityBanner
@@ -46,11 +50,19 @@ export function StoredFieldsCard({ report }: { report: AdminReport }): ReactElem
       />
       <View role="list" aria-label="Stored fields">
         {fields.map(({ label, value }, index) => (
-          <View key={label} role="listitem" style={[styles.row, index > 0 && styles.divided]}>
-            <AppText variant="caption" color={colors.textSecondary} style={styles.label}>
+          <View
+            key={label}
+            role="listitem"
+            style={[styles.field, hasTwoColumns && styles.row, index > 0 && styles.divided]}
+          >
+            <AppText
+              variant="caption"
+              color={colors.textSecondary}
+              style={hasTwoColumns && styles.label}
+            >
               {label}
             </AppText>
-            <AppText selectable variant="caption" style={styles.value}>
+            <AppText selectable variant="caption" style={hasTwoColumns && styles.value}>
               {value || 'None'}
             </AppText>
           </View>
@@ -61,7 +73,8 @@ export function StoredFieldsCard({ report }: { report: AdminReport }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm, paddingVertical: 10 },
+  field: { paddingVertical: 10 },
+  row: { flexDirection: 'row', gap: spacing.sm },
   divided: { borderTopWidth: 1, borderTopColor: colors.divider },
   label: { width: '34%' },
   value: { flex: 1, minWidth: 0 },
