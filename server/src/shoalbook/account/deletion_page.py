@@ -27,7 +27,6 @@ FormText = Annotated[str, Form()]
 
 DISPLAY_FONT_PATH = Path(__file__).parent / "fonts" / "Nunito-ExtraBold.ttf"
 PAGE_HEADERS = {
-    "Cache-Control": "no-store",
     "Content-Security-Policy": (
         "default-src 'none'; font-src 'self'; style-src 'unsafe-inline'; "
         "form-action 'self'; frame-ancestors 'none'"

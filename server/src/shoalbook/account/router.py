@@ -29,10 +29,7 @@ def export_account(context: Context, user: CurrentUser) -> StreamingResponse:
     return StreamingResponse(
         stream_export(context.session_factory, context.media_store, user_id=user.id),
         media_type=ZIP_MEDIA_TYPE,
-        headers={
-            "Cache-Control": "no-store",
-            "Content-Disposition": f'attachment; filename="{filename}"',
-        },
+        headers={"Content-Disposition": f'attachment; filename="{filename}"'},
     )
 
 

@@ -47,6 +47,5 @@ def get_media(
     path = context.media_store.get_path(key)
     if not (media and can_view_media(session, media=media, user_id=user.id) and path.is_file()):
         raise NotFoundError("The photo")
-    # Access can end at any time, as when a post is hidden, so HTTP caches must ask again.
-    headers = {"Cache-Control": "private, no-cache", "X-Content-Type-Options": "nosniff"}
+    headers = {"X-Content-Type-Options": "nosniff"}
     return FileResponse(path, media_type="image/jpeg", headers=headers)

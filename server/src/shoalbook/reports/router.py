@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Path, Response
+from fastapi import APIRouter, Path
 from limits import RateLimitItemPerDay, RateLimitItemPerMinute
 
 from shoalbook.auth.dependencies import CurrentUser
@@ -37,11 +37,8 @@ def get_report_status(
     context: Context,
     session: DatabaseSession,
     address: ClientAddress,
-    response: Response,
     typed_code: Annotated[Text, Path(alias="refCode", max_length=64)],
 ) -> ReportStatusResponse:
     """Needs no token. Case, spaces and hyphens in the code are ignored."""
     context.rate_limiter.count_request(LOOKUP_LIMIT, scope="report lookups", subject=address)
-    # The phone's HTTP cache would keep the code in the URL after the user has removed it.
-    response.headers["Cache-Control"] = "no-store"
     return ReportStatusResponse(status=service.get_status(session, typed_code=typed_code))
