@@ -116,6 +116,7 @@ export const test = base.extend<Fixtures>({
     use(async (name, page = ownPage) => {
       await page.evaluate(() => document.fonts.ready);
       await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.waitForFunction(() => [...document.images].every((image) => image.complete));
       await hideGeneralZoneAlert(page);
       await page.screenshot({
         path: path.join(ROOT_DIRECTORY, 'screenshots', project.name, `${name}.png`),
