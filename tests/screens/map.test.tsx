@@ -8,6 +8,7 @@ import { SPECIES } from '../../dev/inMemoryServer/species';
 import { createZone } from '../../dev/inMemoryServer/zones';
 import { POSITIONS } from '../../dev/positions';
 import type { StandIns } from '../../dev/standIns';
+import { logEntry } from '../support/diary';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 const reserve = createZone();
@@ -200,4 +201,17 @@ describe('Zone Detail', () => {
     await renderWithZones('/zones/removed', []);
     expect(screen.getByText('Zone not found')).toBeOnTheScreen();
   });
+});
+
+test('a change of sync state does not give the map new markers', async () => {
+  const phone = await renderApp('/');
+  act(() => phone.standIns.network.setConnected(false));
+  await act(() => logEntry(phone));
+  const { markers } = phone.standIns.map.getProps();
+
+  act(() => phone.standIns.network.setConnected(true));
+  await advanceTime(0);
+
+  expect(phone.account.diary.listEntries()).toMatchObject([{ delivery: null }]);
+  expect(phone.standIns.map.getProps().markers).toBe(markers);
 });

@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
 
 import { getSpeciesLabel } from '@/lib/species';
 import type { MapMarker } from '@/services/device/mapView';
@@ -6,10 +7,11 @@ import type { MapMarker } from '@/services/device/mapView';
 import { useEntries } from '../useEntries';
 import { useSpeciesById } from '../useSpecies';
 
+/** Returns the same array while only sync states change, since a new one is clustered again. */
 export function useEntryMarkers(): readonly MapMarker[] {
   const entries = useEntries();
   const speciesById = useSpeciesById();
-  return useMemo(
+  const latestMarkers = useMemo(
     () =>
       entries.map((entry) => {
         const { name, group } = getSpeciesLabel(entry, speciesById);
@@ -17,4 +19,13 @@ export function useEntryMarkers(): readonly MapMarker[] {
       }),
     [entries, speciesById],
   );
+  const [previousMarkers, setPreviousMarkers] = useState(latestMarkers);
+  const markers = useMemo(
+    () => replaceEqualDeep(previousMarkers, latestMarkers),
+    [previousMarkers, latestMarkers],
+  );
+  if (markers !== previousMarkers) {
+    setPreviousMarkers(markers);
+  }
+  return markers;
 }
