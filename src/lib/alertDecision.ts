@@ -1,11 +1,12 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { compareZones, type Zone } from './zone';
 import { describeZone, selectZonesInForce } from './zoneRules';
 
-export const ALERT_COOLDOWN_MS = 6 * 3_600_000;
+export const ALERT_COOLDOWN_MS = 6 * millisecondsInHour;
 /** While the zones stay the same, the state is renewed this often and not with every fix. */
-const RENEWAL_INTERVAL_MS = 10 * 60_000;
+const RENEWAL_INTERVAL_MS = 10 * millisecondsInMinute;
 
 /** Holds no position. */
 export const alertStateSchema = z.object({

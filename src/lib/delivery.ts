@@ -1,11 +1,12 @@
 /** The rules by which the outbox sends, retries and gives up on a record. */
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { photoSchema } from './photo';
 
 const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
-const HOURLY_DELAY_MS = 3_600_000;
-const MAX_POSTPONEMENT_MS = 24 * HOURLY_DELAY_MS;
+const MAX_RETRY_DELAY_MS = millisecondsInHour;
+const MAX_POSTPONEMENT_MS = millisecondsInDay;
 const MAX_FAILURE_COUNT = 5;
 
 const refusalSchema = z.object({ code: z.string(), field: z.string().nullable() });
@@ -42,7 +43,7 @@ export const NEW_DELIVERY: PendingDelivery = {
 };
 
 export function getRetryDelayMs(failureCount: number): number {
-  return RETRY_DELAYS_MS[failureCount - 1] ?? HOURLY_DELAY_MS;
+  return RETRY_DELAYS_MS[failureCount - 1] ?? MAX_RETRY_DELAY_MS;
 }
 
 export function countFailure(delivery: PendingDelivery, now: number): PendingDelivery {
@@ -58,7 +59,7 @@ export function countFailure(delivery: PendingDelivery, now: number): PendingDel
 /** A wait longer than any that the outbox sets means that the phone's clock has since gone back. */
 function isWaitOver({ nextAttemptAt, refusal }: PendingDelivery, now: number): boolean {
   const waitMs = nextAttemptAt - now;
-  return waitMs <= 0 || waitMs > (refusal ? MAX_POSTPONEMENT_MS : HOURLY_DELAY_MS);
+  return waitMs <= 0 || waitMs > (refusal ? MAX_POSTPONEMENT_MS : MAX_RETRY_DELAY_MS);
 }
 
 /** A reconnect gives a new attempt to everything that the server has not rejected. */

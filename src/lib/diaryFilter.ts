@@ -1,8 +1,9 @@
-import { format, isSameYear, startOfYear, subDays } from 'date-fns';
+import { startOfYear, subDays } from 'date-fns';
 
 import { getDateOfDay, getDayNumber, type DiaryIndex, type IndexedEntry } from './diaryIndex';
 import { searchEntries } from './diarySearch';
 import type { Entry } from './entry';
+import { formatDayAndMonth } from './formatting';
 import type { SpeciesById } from './species';
 
 /** Inclusive day numbers. */
@@ -74,6 +75,6 @@ export function formatDayRange(dayRange: DayRange, today: Date): string {
   const days = firstDay === lastDay ? [firstDay] : [firstDay, lastDay];
   return days
     .map(getDateOfDay)
-    .map((date) => format(date, isSameYear(date, today) ? 'd MMM' : 'd MMM yyyy'))
+    .map((date) => formatDayAndMonth(date, today))
     .join(' – ');
 }

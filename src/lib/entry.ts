@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { outboxRecordSchema } from './delivery';
@@ -51,7 +52,9 @@ export function getLocalDateTime({
   observedAt,
   utcOffsetMinutes,
 }: Pick<Entry, 'observedAt' | 'utcOffsetMinutes'>): string {
-  return new Date(Date.parse(observedAt) + utcOffsetMinutes * 60_000).toISOString().slice(0, 19);
+  return new Date(Date.parse(observedAt) + utcOffsetMinutes * millisecondsInMinute)
+    .toISOString()
+    .slice(0, 19);
 }
 
 export function getPhoneUtcOffsetMinutes(date: Date): number {

@@ -1,5 +1,6 @@
 /** What the entry form holds, and how it starts. `entryValidation.ts` turns it into an entry. */
 import { greatest } from 'd3-array';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 import type { Entry } from './entry';
@@ -18,7 +19,7 @@ export const STANDARD_CHOICES = {
 const MAX_OWN_CHOICE_COUNT = 5;
 const MAX_SUGGESTION_COUNT = 30;
 /** A boat moves little in this time, so a smaller correction keeps its position unasked. */
-const BACKDATING_TOLERANCE_MS = 15 * 60_000;
+const BACKDATING_TOLERANCE_MS = 15 * millisecondsInMinute;
 
 export const entryFormValuesSchema = z.object({
   /** Fixed when the form opens, so that saving twice makes one entry. */

@@ -3,6 +3,7 @@
  * as the entry's time reads at the entry's own UTC offset.
  */
 import { format, isSameMinute, max, min, parseISO, subYears } from 'date-fns';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { getLocalDateTime, getPhoneUtcOffsetMinutes } from './entry';
@@ -34,7 +35,7 @@ export function applyPickedTime(wallClock: Date, savedTime: EntryTime | null): E
   }
   const { utcOffsetMinutes } = savedTime;
   const wallClockMs = Date.parse(`${format(wallClock, "yyyy-MM-dd'T'HH:mm")}:00Z`);
-  const observedAt = new Date(wallClockMs - utcOffsetMinutes * 60_000).toISOString();
+  const observedAt = new Date(wallClockMs - utcOffsetMinutes * millisecondsInMinute).toISOString();
   return { observedAt, utcOffsetMinutes };
 }
 

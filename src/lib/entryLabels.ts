@@ -1,6 +1,7 @@
 import type { PendingDelivery, Refusal } from './delivery';
 import type { Entry } from './entry';
-import { formatNumber } from './formatting';
+import { getWallClock } from './entryFormTime';
+import { formatDayAndTime, formatNumber } from './formatting';
 
 export const KIND_LABELS = { sighting: 'Sighting', catch: 'Catch' } as const;
 export const KIND_TONES = { sighting: 'info', catch: 'warning' } as const;
@@ -22,6 +23,11 @@ export function getEntrySummary(entry: Entry): string {
     .join(' · ');
 }
 
+/** Such as `Catch · Today, 9:40`. */
+export function describeKindAndTime(entry: Entry): string {
+  return `${KIND_LABELS[entry.kind]} · ${formatDayAndTime(getWallClock(entry))}`;
+}
+
 const UNUSABLE_PHOTO_MESSAGE = 'One of its photos can’t be used. Remove it and save again.';
 
 const REFUSAL_MESSAGES: Record<string, string> = {
@@ -32,9 +38,6 @@ const REFUSAL_MESSAGES: Record<string, string> = {
   image_too_large: UNUSABLE_PHOTO_MESSAGE,
   too_large: UNUSABLE_PHOTO_MESSAGE,
   file_too_large: UNUSABLE_PHOTO_MESSAGE,
-  project_closed: 'The project no longer takes new records.',
-  not_project_member: 'You’re no longer a member of the project.',
-  report_limit_reached: 'Report limit reached, try tomorrow',
 };
 
 const FIELD_NAMES: Record<string, string> = {
@@ -54,7 +57,7 @@ const FIELD_NAMES: Record<string, string> = {
   photoKeys: 'photos',
 };
 
-/** Why the server refused an entry, a report or a project record, in the user's words. */
+/** Why the server refused an entry, in the user's words. */
 export function describeRefusal({ code, field }: Refusal): string {
   const fieldName = FIELD_NAMES[field ?? ''] ?? 'details';
   return (
@@ -62,7 +65,7 @@ export function describeRefusal({ code, field }: Refusal): string {
   );
 }
 
-/** Why a record is not on the server, or `null` when it is there or only waits its turn. */
+/** Why an entry is not on the server, or `null` when it is there or only waits its turn. */
 export function describeDeliveryProblem(delivery: PendingDelivery | null): string | null {
   if (delivery?.refusal) {
     return describeRefusal(delivery.refusal);

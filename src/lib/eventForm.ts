@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { CreateEventRequest, EventResponse } from '@/services/api/generated';
 
-import { formLocationSchema, type FormLocation } from './formLocation';
+import { createPinnedLocation, formLocationSchema, type FormLocation } from './formLocation';
 import { createNumberInputSchema, formatNumberInput } from './numberInput';
 
 export const EVENT_LIMITS = { title: 120, place: 200, description: 2000, capacity: 10_000 };
@@ -89,7 +89,7 @@ export function convertEventToValues(event: EventResponse): EventFormValues {
     description,
     startsAt,
     place,
-    location: lat !== null && lng !== null ? { lat, lng, accuracyM: null, isPinned: true } : null,
+    location: lat !== null && lng !== null ? createPinnedLocation({ lat, lng }) : null,
     capacity: formatNumberInput(event.capacity),
   };
 }

@@ -1,12 +1,8 @@
-import {
-  differenceInCalendarDays,
-  differenceInHours,
-  differenceInMinutes,
-  format,
-  isSameYear,
-} from 'date-fns';
+import { differenceInCalendarDays, differenceInHours, differenceInMinutes } from 'date-fns';
 
 import type { AbuseReason, AuthorResponse } from '@/services/api/generated';
+
+import { formatDayAndMonth } from './formatting';
 
 export const ABUSE_REASON_LABELS: Record<AbuseReason, string> = {
   spam: 'Spam or advertising',
@@ -28,7 +24,7 @@ export function formatAge(date: Date, now: Date): string {
   if (differenceInCalendarDays(now, date) === 1) {
     return 'Yesterday';
   }
-  return format(date, isSameYear(date, now) ? 'd MMM' : 'd MMM yyyy');
+  return formatDayAndMonth(date, now);
 }
 
 /** "Ventura Harbor · 12 min". */

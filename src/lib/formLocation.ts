@@ -23,6 +23,10 @@ export function isNullIsland({ lat, lng }: Coordinates): boolean {
   return lat === 0 && lng === 0;
 }
 
+export function createPinnedLocation({ lat, lng }: Coordinates): FormLocation {
+  return { lat, lng, accuracyM: null, isPinned: true };
+}
+
 /** `null` unless `fix` is recent and real. */
 export function getFreshLocation(fix: PositionFix | null, now: number): FormLocation | null {
   if (!fix || isNullIsland(fix) || now - fix.timestamp >= MAX_FORM_FIX_AGE_MS) {

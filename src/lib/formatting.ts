@@ -46,3 +46,18 @@ export function formatLongDate(date: Date): string {
 export function formatShortDate(date: Date, now: Date = new Date()): string {
   return format(date, isSameYear(date, now) ? 'EEE d MMM' : 'EEE d MMM yyyy');
 }
+
+/** "8 Jan", or "18 Dec 2026" in another year. */
+export function formatDayAndMonth(date: Date, now: Date): string {
+  return format(date, isSameYear(date, now) ? 'd MMM' : 'd MMM yyyy');
+}
+
+/** "2027-01-08", in the phone's time zone. */
+export function formatIsoDate(date: Date): string {
+  return format(date, 'yyyy-MM-dd');
+}
+
+/** "shoalbook-diary-2027-01-08.csv". */
+export function formatExportFileName(subject: string, extension: string, date: Date): string {
+  return `shoalbook-${subject}-${formatIsoDate(date)}.${extension}`;
+}

@@ -1,5 +1,6 @@
 import { geoDistance, geoMercator } from 'd3-geo';
 
+import { clamp } from './clamp';
 import type { Bounds, Coordinates } from './coordinates';
 
 export type Point = readonly [x: number, y: number];
@@ -26,10 +27,6 @@ const EARTH_RADIUS_M = 6_371_008.8;
 const mercator = geoMercator()
   .scale(1 / (2 * Math.PI))
   .translate([0.5, 0.5]);
-
-function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 export function getWorldSize(viewport: Viewport): number {
   return TILE_SIZE * 2 ** viewport.zoom;

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-import type { LocationPermission, NotificationPermission } from './permissions';
+import {
+  isLocationGranted,
+  type LocationPermission,
+  type NotificationPermission,
+} from './permissions';
 import type { Profile } from './profile';
 
 export const PERMISSION_STEPS = ['location', 'backgroundLocation', 'notifications'] as const;
@@ -23,12 +27,11 @@ export interface Permissions {
 
 /** The steps that the system has answered, or that cannot help while there is no location. */
 export function listSkippedSteps({ location, notifications }: Permissions): PermissionStep[] {
-  const hasLocation = location === 'foreground' || location === 'background';
   const isNeededByStep = {
     location: location === 'undetermined',
     backgroundLocation: location === 'foreground',
     // Zone alerts are the only notifications.
-    notifications: hasLocation && notifications === 'undetermined',
+    notifications: isLocationGranted(location) && notifications === 'undetermined',
   };
   return PERMISSION_STEPS.filter((step) => !isNeededByStep[step]);
 }

@@ -2,3 +2,7 @@
 export type LocationPermission = 'undetermined' | 'denied' | 'foreground' | 'background';
 
 export type NotificationPermission = 'undetermined' | 'denied' | 'granted';
+
+export function isLocationGranted(permission: LocationPermission | null): boolean {
+  return permission === 'foreground' || permission === 'background';
+}

@@ -1,3 +1,5 @@
+import { clamp } from './clamp';
+
 /** The transform of a photo in the viewer. Offsets are in pixels from the centre of its frame. */
 export interface PhotoZoom {
   scale: number;
@@ -15,7 +17,7 @@ const MAX_SCALE = 5;
 
 function clampOffset(offset: number, frameLength: number, scale: number): number {
   const limit = (frameLength * (scale - 1)) / 2;
-  return Math.min(Math.max(offset, -limit), limit);
+  return clamp(offset, -limit, limit);
 }
 
 /** Stops where the photo's edge would leave the edge of `frame`. */
@@ -38,7 +40,7 @@ export function zoomPhoto(
   focus: { x: number; y: number },
   frame: FrameSize,
 ): PhotoZoom {
-  const scale = Math.min(Math.max(zoom.scale * scaleChange, 1), MAX_SCALE);
+  const scale = clamp(zoom.scale * scaleChange, 1, MAX_SCALE);
   const growth = scale / zoom.scale - 1;
   const change = {
     x: (zoom.x - (focus.x - frame.width / 2)) * growth,

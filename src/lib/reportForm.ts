@@ -1,4 +1,5 @@
 import { startOfMinute } from 'date-fns';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { formLocationSchema } from './formLocation';
@@ -6,7 +7,7 @@ import { MAX_PHOTO_COUNT, photoSchema } from './photo';
 import { REPORT_CATEGORIES, type ReportContent } from './report';
 
 export const MAX_REPORT_DESCRIPTION_LENGTH = 2000;
-const FUTURE_TOLERANCE_MS = 5 * 60_000;
+const FUTURE_TOLERANCE_MS = 5 * millisecondsInMinute;
 
 /** What the form holds, valid or not. */
 export const reportDraftSchema = z.object({

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { ApiError } from './errors';
@@ -7,7 +8,7 @@ export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
 export const RESEND_DELAY_MS = 30_000;
 const MAX_EMAIL_LENGTH = 254;
-const DEFAULT_LOCK_DURATION_MS = 15 * 60_000;
+const DEFAULT_LOCK_DURATION_MS = 15 * millisecondsInMinute;
 const INVALID_EMAIL_MESSAGE = 'Enter an email like name@example.org';
 
 export const emailFormSchema = z.object({
@@ -26,7 +27,7 @@ export const codeRequestSchema = z.object({ email: z.string(), sentAt: z.number(
 export type CodeRequest = z.infer<typeof codeRequestSchema>;
 
 export function isCodeCurrent({ sentAt }: CodeRequest, now: number): boolean {
-  return now - sentAt < CODE_LIFETIME_MINUTES * 60_000;
+  return now - sentAt < CODE_LIFETIME_MINUTES * millisecondsInMinute;
 }
 
 /** Finds the code in typed or pasted text, such as "123 456" or a whole line of the email. */
@@ -37,7 +38,7 @@ export function extractCode(text: string): string {
 /** The `messagesByCode` for `error`, which supplies the waiting time. */
 export function getSignInMessages(error: unknown): Record<string, string> {
   const retryAfterMs = error instanceof ApiError ? error.retryAfterMs : null;
-  const minuteCount = Math.ceil((retryAfterMs ?? DEFAULT_LOCK_DURATION_MS) / 60_000);
+  const minuteCount = Math.ceil((retryAfterMs ?? DEFAULT_LOCK_DURATION_MS) / millisecondsInMinute);
   const retryAdvice = `Try again in ${formatCount(minuteCount, 'minute')}.`;
   return {
     email_locked: `Too many wrong codes. ${retryAdvice}`,

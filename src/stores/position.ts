@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { PositionFix } from '@/lib/coordinates';
+import { isLocationGranted } from '@/lib/permissions';
 import type { LocationPermission, LocationProvider } from '@/services/device/location';
 
 import type { Connectivity } from './connectivity';
@@ -22,8 +23,9 @@ export interface Position {
   startWatching(): () => void;
 }
 
-export function isLocationGranted(permission: LocationPermission | null): boolean {
-  return permission === 'foreground' || permission === 'background';
+/** No fix will come: permission is missing or location services are switched off. */
+export function isLocationOff({ permission, isUnavailable }: PositionState): boolean {
+  return isUnavailable || (permission !== null && !isLocationGranted(permission));
 }
 
 export function createPosition(location: LocationProvider, connectivity: Connectivity): Position {

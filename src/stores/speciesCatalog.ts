@@ -1,3 +1,4 @@
+import { millisecondsInWeek } from 'date-fns/constants';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
@@ -7,7 +8,7 @@ import { fetchSpecies } from '@/services/api/species';
 import type { KeyValueStorage } from '@/services/device/storage';
 import { createStoredValue } from '@/services/storage/storedValue';
 
-const MAX_AGE_MS = 7 * 24 * 3_600_000;
+const MAX_AGE_MS = millisecondsInWeek;
 
 const cacheSchema = z.compile(z.object({ fetchedAt: z.number(), species: z.array(speciesSchema) }));
 

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Zone } from '@/lib/zone';
@@ -8,7 +9,7 @@ import { createSerialQueue } from '@/services/storage/serialQueue';
 import { createZoneLookup, type ZoneLookup } from '@/services/zones/zoneLookup';
 import { readZoneCache, writeZoneUpdate, type ZoneCache } from '@/services/zones/zoneStorage';
 
-const MAX_AGE_MS = 24 * 3_600_000;
+const MAX_AGE_MS = millisecondsInDay;
 
 export interface ZonesState {
   /** A new array whenever a zone or its geometry has changed. */

@@ -1,6 +1,13 @@
 export const spacing = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 24, xxl: 32 } as const;
 
-export const radii = { card: 20, input: 17, thumbnail: 16, inset: 13, round: 999 } as const;
+export const radii = {
+  sheet: 28,
+  card: 20,
+  input: 17,
+  thumbnail: 16,
+  inset: 13,
+  round: 999,
+} as const;
 
 export const sizes = {
   screenMargin: 20,

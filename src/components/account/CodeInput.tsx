@@ -3,8 +3,9 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Field } from '@/components/common/Field';
+import { inputFrameStyles } from '@/components/common/inputFrameStyles';
 import { CODE_LENGTH, extractCode } from '@/lib/signIn';
-import { colors, radii, spacing, tones } from '@/theme';
+import { colors, radii, spacing } from '@/theme';
 
 interface CodeInputProps {
   code: string;
@@ -24,7 +25,7 @@ export function CodeInput({ code, error, onChange }: CodeInputProps): ReactEleme
               key={index}
               style={[
                 styles.box,
-                error !== undefined && styles.invalid,
+                error !== undefined && inputFrameStyles.invalid,
                 isFocused && index === code.length && styles.current,
               ]}
             >
@@ -62,7 +63,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.inset,
   },
   current: { borderColor: colors.primary },
-  invalid: { borderColor: tones.danger.foreground },
   input: {
     position: 'absolute',
     width: '100%',

@@ -8,11 +8,13 @@ import { FlaskIcon } from 'phosphor-react-native/src/icons/Flask';
 import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 import { useState, type ReactElement } from 'react';
 
-import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
+import { CheckboxRow } from '@/components/common/CheckboxRow';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
+import { FactList, type Fact } from '@/components/common/FactList';
 import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
@@ -21,10 +23,7 @@ import { useAction } from '@/hooks/useAction';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { useProfile } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
-import { colors } from '@/theme';
 
-import { CheckboxRow } from './CheckboxRow';
-import { FactList, type Fact } from './FactList';
 import { SessionExpiredNotice } from './SessionExpiredNotice';
 
 const ERASED_FACTS: readonly Fact[] = [
@@ -98,10 +97,10 @@ export function DeleteAccountScreen(): ReactElement {
       </ListGroup>
       <Card title="What goes">
         <FactList facts={ERASED_FACTS} tone="danger" />
-        <AppText variant="caption" color={colors.textSecondary}>
+        <Caption>
           You’re signed out everywhere and your posts are hidden at once. Everything is erased
           within 30 days.
-        </AppText>
+        </Caption>
       </Card>
       <Card title="What stays">
         <FactList facts={REMAINING_FACTS} tone="neutral" />

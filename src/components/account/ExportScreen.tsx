@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { Notice } from '@/components/common/Notice';
@@ -38,9 +39,7 @@ function ExportHeading({ group, title, caption }: ExportHeadingProps): ReactElem
         <AppText role="heading" variant="cardTitle">
           {title}
         </AppText>
-        <AppText variant="caption" color={colors.textSecondary}>
-          {caption}
-        </AppText>
+        <Caption>{caption}</Caption>
       </View>
     </View>
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/common/Card';
+import { FactList } from '@/components/common/FactList';
 
-import { FactList } from './FactList';
 import { COLLECTION_FACTS, THIRD_PARTY_FACTS } from './privacyFacts';
 
 export function PrivacyCards(): ReactElement {

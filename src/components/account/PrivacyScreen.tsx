@@ -3,6 +3,7 @@ import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/common/Card';
+import { FactList } from '@/components/common/FactList';
 import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
@@ -13,7 +14,6 @@ import { useUpdateProfile } from '@/hooks/profile/useUpdateProfile';
 import { useProfile } from '@/hooks/useAccount';
 import { DATA_CREDITS } from '@/lib/terms';
 
-import { FactList } from './FactList';
 import { OperatorCard } from './OperatorCard';
 import { PrivacyCards } from './PrivacyCards';
 import { SCIENCE_FACTS } from './privacyFacts';

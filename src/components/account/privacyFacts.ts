@@ -13,7 +13,7 @@ import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationA
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 
-import type { Fact } from './FactList';
+import type { Fact } from '@/components/common/FactList';
 
 export const SCIENCE_FACTS: readonly Fact[] = [
   {

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 
 import { IconBadge } from '@/components/common/IconBadge';
 import { SpeciesIllustration } from '@/components/common/SpeciesIllustration';
-import { getLocalDateTime, type DiaryRecord } from '@/lib/entry';
-import { describeDeliveryProblem, KIND_LABELS } from '@/lib/entryLabels';
+import type { DiaryRecord } from '@/lib/entry';
+import { describeDeliveryProblem, describeKindAndTime } from '@/lib/entryLabels';
 import { formatDayAndTime } from '@/lib/formatting';
 import type { ProjectRecord } from '@/lib/project';
 import { describeRecordProblem } from '@/lib/projectLabels';
@@ -41,7 +41,7 @@ function summariseEntry(entry: DiaryRecord, speciesById: SpeciesById): RecordSum
   const { name, group } = getSpeciesLabel(entry, speciesById);
   return {
     title: name,
-    subtitle: `${KIND_LABELS[entry.kind]} · ${formatDayAndTime(new Date(getLocalDateTime(entry)))}`,
+    subtitle: describeKindAndTime(entry),
     leading: <SpeciesIllustration group={group} size={THUMBNAIL_SIZE} />,
     path: `/entries/${entry.id}`,
     problem,

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
-import { colors, sizes, spacing } from '@/theme';
+import { colors, radii, sizes, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
   dialog: {
     maxHeight: '90%',
     marginHorizontal: sizes.screenMargin,
-    borderRadius: 28,
+    borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
   content: { gap: spacing.xs, padding: spacing.xl, paddingBottom: spacing.sm },

@@ -8,23 +8,17 @@ import { EmptyState } from './EmptyState';
 interface ErrorStateProps {
   error: unknown;
   onRetry: () => void;
-  isRetrying?: boolean;
 }
 
 /** Takes the place of content that could not be loaded. */
-export function ErrorState({ error, onRetry, isRetrying }: ErrorStateProps): ReactElement {
+export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
   const isOffline = isUnreachable(error);
   return (
     <EmptyState
       illustration={isOffline ? 'seabird' : 'crustacean'}
       title={isOffline ? 'You’re offline' : 'That didn’t load'}
       message={describeError(error)}
-      action={{
-        label: 'Try again',
-        icon: ArrowClockwiseIcon,
-        onPress: onRetry,
-        isBusy: isRetrying,
-      }}
+      action={{ label: 'Try again', icon: ArrowClockwiseIcon, onPress: onRetry }}
     />
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, spacing, tones } from '@/theme';
 
 import { AppText } from './AppText';
+import { Caption } from './Caption';
 
 export interface FieldProps {
   label?: string;
@@ -49,11 +50,7 @@ export function Field({
       )}
       {children}
       <FieldError error={error} />
-      {error === undefined && hint !== undefined && (
-        <AppText variant="caption" color={colors.textSecondary} style={styles.text}>
-          {hint}
-        </AppText>
-      )}
+      {error === undefined && hint !== undefined && <Caption style={styles.text}>{hint}</Caption>}
     </View>
   );
 }

@@ -4,6 +4,8 @@ import { Divider } from 'react-native-paper';
 
 import { colors, radii, spacing } from '@/theme';
 
+import { inputFrameStyles } from './inputFrameStyles';
+
 interface ListGroupProps {
   /** `card` is for the grey background; `outlined` is for forms, with lines between rows. */
   variant?: 'card' | 'outlined';
@@ -15,7 +17,7 @@ export function ListGroup({ variant = 'card', children }: ListGroupProps): React
     return <View style={[styles.group, styles.card]}>{children}</View>;
   }
   return (
-    <View style={[styles.group, styles.outlined]}>
+    <View style={[styles.group, inputFrameStyles.frame]}>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={(child as ReactElement).key}>
           {index > 0 && <Divider bold />}
@@ -29,5 +31,4 @@ export function ListGroup({ variant = 'card', children }: ListGroupProps): React
 const styles = StyleSheet.create({
   group: { paddingHorizontal: spacing.sm, backgroundColor: colors.surface },
   card: { paddingVertical: spacing.xxs, paddingHorizontal: spacing.md, borderRadius: radii.card },
-  outlined: { borderWidth: 2, borderColor: colors.border, borderRadius: radii.input },
 });

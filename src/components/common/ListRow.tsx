@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing, tones, type Tone } from '@/theme';
 
 import { AppText } from './AppText';
+import { Caption } from './Caption';
 import { IconBadge } from './IconBadge';
 import { Touchable } from './Touchable';
 
@@ -41,16 +42,12 @@ export function ListRow({
       {leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
       <View style={styles.texts}>
         <AppText color={tone === 'danger' ? tones.danger.foreground : colors.text}>{title}</AppText>
-        {subtitle !== undefined && (
-          <AppText variant="caption" color={colors.textSecondary}>
-            {subtitle}
-          </AppText>
-        )}
+        {subtitle !== undefined && <Caption>{subtitle}</Caption>}
       </View>
       {value !== undefined && (
-        <AppText variant="caption" color={colors.textSecondary} align="right" style={styles.value}>
+        <Caption align="right" style={styles.value}>
           {value}
-        </AppText>
+        </Caption>
       )}
       {trailing ?? (onPress && <CaretRightIcon size={16} color={colors.textSecondary} />)}
     </>

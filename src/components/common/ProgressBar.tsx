@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { clamp } from '@/lib/clamp';
 import { colors, radii, tones } from '@/theme';
 
 interface ProgressBarProps {
@@ -10,7 +11,7 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ progress, accessibilityLabel }: ProgressBarProps): ReactElement {
-  const percentage = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
+  const percentage = Math.round(clamp(progress, 0, 1) * 100);
   return (
     <View
       accessible

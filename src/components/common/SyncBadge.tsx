@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SyncState } from '@/lib/delivery';
 import { colors, spacing } from '@/theme';
 
-import { AppText } from './AppText';
+import { Caption } from './Caption';
 import { Tag } from './Tag';
 
 const TAGS = {
@@ -24,9 +24,7 @@ export function SyncBadge({ state }: { state: SyncState }): ReactElement {
   return (
     <View style={styles.synced}>
       <CloudCheckIcon size={16} color={colors.textSecondary} />
-      <AppText variant="caption" color={colors.textSecondary}>
-        synced
-      </AppText>
+      <Caption>synced</Caption>
     </View>
   );
 }

@@ -2,10 +2,11 @@ import type { Icon } from 'phosphor-react-native';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { colors, radii, sizes, spacing, tones, typography } from '@/theme';
+import { colors, sizes, spacing, typography } from '@/theme';
 
 import { AppText } from './AppText';
 import { Field, type FieldProps } from './Field';
+import { inputFrameStyles } from './inputFrameStyles';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -46,7 +47,14 @@ export function TextField({
       error={error}
       style={style}
     >
-      <View style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid]}>
+      <View
+        style={[
+          inputFrameStyles.frame,
+          styles.frame,
+          isFocused && inputFrameStyles.focused,
+          isInvalid && inputFrameStyles.invalid,
+        ]}
+      >
         {LeadingIcon && <LeadingIcon size={20} color={colors.textSecondary} />}
         <TextInput
           aria-label={label}
@@ -78,13 +86,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.sm,
-    borderWidth: 2,
-    borderColor: colors.border,
-    borderRadius: radii.input,
+
     backgroundColor: colors.surface,
   },
-  focused: { borderColor: colors.borderFocused },
-  invalid: { borderColor: tones.danger.foreground },
   input: {
     flex: 1,
     minWidth: 0,

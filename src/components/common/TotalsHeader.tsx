@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatNumber, pluralizeNoun } from '@/lib/formatting';
 import { colors, spacing, tones } from '@/theme';
 
 import { AppText } from './AppText';
-import { Illustration, type IllustrationName } from './Illustration';
-
-/** Above this font scale, the text needs the drawing's width. */
-const MAX_ILLUSTRATED_FONT_SCALE = 1.5;
+import { HeadingIllustration } from './HeadingIllustration';
+import type { IllustrationName } from './Illustration';
 
 export interface Total {
   count: number;
@@ -30,7 +28,6 @@ export function TotalsHeader({
   subtitle,
   totals = [],
 }: TotalsHeaderProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.header}>
       <View style={styles.texts}>
@@ -55,7 +52,7 @@ export function TotalsHeader({
           ))}
         </View>
       </View>
-      {fontScale <= MAX_ILLUSTRATED_FONT_SCALE && <Illustration name={illustration} size={96} />}
+      <HeadingIllustration name={illustration} size={96} />
     </View>
   );
 }

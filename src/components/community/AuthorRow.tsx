@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
+import { Caption } from '@/components/common/Caption';
 import { IconButton } from '@/components/common/IconButton';
 import { formatByline } from '@/lib/feedLabels';
 import type { PostResponse } from '@/services/api/generated';
-import { colors, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 interface AuthorRowProps {
   content: Pick<PostResponse, 'author' | 'createdAt'>;
@@ -27,9 +28,7 @@ export function AuthorRow({
         <AppText variant="bodyStrong" numberOfLines={2}>
           {author.displayName}
         </AppText>
-        <AppText variant="caption" color={colors.textSecondary}>
-          {formatByline(author, createdAt, new Date())}
-        </AppText>
+        <Caption>{formatByline(author, createdAt, new Date())}</Caption>
       </View>
       {menu && (
         <View style={styles.menu}>

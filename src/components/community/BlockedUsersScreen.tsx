@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
 import { Button } from '@/components/common/Button';
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { useBlockedUsers, useUnblockUser } from '@/hooks/community/useBlockedUsers';
 import type { AuthorResponse } from '@/services/api/generated';
-import { colors, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 function BlockedUserRow({ user }: { user: AuthorResponse }): ReactElement {
   const { mutate, isPending, variables } = useUnblockUser();
@@ -20,11 +21,7 @@ function BlockedUserRow({ user }: { user: AuthorResponse }): ReactElement {
         <Avatar name={user.displayName} />
         <View style={styles.texts}>
           <AppText variant="bodyStrong">{user.displayName}</AppText>
-          {user.community !== null && (
-            <AppText variant="caption" color={colors.textSecondary}>
-              {user.community}
-            </AppText>
-          )}
+          {user.community !== null && <Caption>{user.community}</Caption>}
         </View>
       </View>
       <Button

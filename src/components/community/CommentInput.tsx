@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import { DiscardDialog } from '@/components/common/DiscardDialog';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
+import { inputFrameStyles } from '@/components/common/inputFrameStyles';
 import { Touchable } from '@/components/common/Touchable';
 import { useCommentComposer } from '@/hooks/community/useComments';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -42,7 +43,7 @@ export function CommentInput({ ref, postId, onSent }: CommentInputProps): ReactE
           multiline
           value={text}
           onChangeText={setText}
-          style={styles.input}
+          style={[inputFrameStyles.frame, styles.input]}
         />
         <Touchable
           aria-label="Send comment"
@@ -73,9 +74,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingTop: 13,
     paddingBottom: 13,
-    borderWidth: 2,
-    borderColor: colors.border,
-    borderRadius: radii.input,
+
     color: colors.text,
     outlineColor: colors.borderFocused,
   },

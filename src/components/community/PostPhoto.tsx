@@ -1,10 +1,6 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { PhotoImage } from '@/components/common/PhotoImage';
-import { Touchable } from '@/components/common/Touchable';
-import { PhotoViewer } from '@/components/form/PhotoViewer';
-import { radii } from '@/theme';
+import { ViewablePhoto } from '@/components/form/ViewablePhoto';
 
 interface PostPhotoProps {
   photoKey: string;
@@ -12,18 +8,11 @@ interface PostPhotoProps {
 }
 
 export function PostPhoto({ photoKey, authorName }: PostPhotoProps): ReactElement {
-  const [isViewing, setIsViewing] = useState(false);
-  const photo = { fileName: null, key: photoKey };
   return (
-    <>
-      <Touchable aria-label={`View photo by ${authorName}`} onPress={() => setIsViewing(true)}>
-        <PhotoImage photo={photo} accessibilityLabel="" style={styles.photo} />
-      </Touchable>
-      {isViewing && <PhotoViewer photos={[photo]} onDismiss={() => setIsViewing(false)} />}
-    </>
+    <ViewablePhoto
+      photo={{ fileName: null, key: photoKey }}
+      accessibilityLabel={`View photo by ${authorName}`}
+      aspectRatio={16 / 9}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  photo: { width: '100%', aspectRatio: 16 / 9, borderRadius: radii.thumbnail },
-});

@@ -2,17 +2,16 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/common/EmptyState';
-import { ErrorState } from '@/components/common/ErrorState';
+import { QueryPlaceholder } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
-import { SkeletonList } from '@/components/common/SkeletonList';
 import { usePost } from '@/hooks/community/usePost';
 import { hasErrorCode } from '@/lib/errors';
 
 import { PostThread } from './PostThread';
 
 export function PostScreen({ postId }: { postId: string }): ReactElement {
-  const { data: post, error, refetch } = usePost(postId);
-  if (hasErrorCode(error, 'not_found')) {
+  const query = usePost(postId);
+  if (hasErrorCode(query.error, 'not_found')) {
     return (
       <Screen title="Post">
         <EmptyState
@@ -24,12 +23,12 @@ export function PostScreen({ postId }: { postId: string }): ReactElement {
       </Screen>
     );
   }
-  if (post) {
-    return <PostThread post={post} onRefresh={refetch} />;
+  if (query.data) {
+    return <PostThread post={query.data} onRefresh={query.refetch} />;
   }
   return (
     <Screen title="Post">
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonList />}
+      <QueryPlaceholder query={query} />
     </Screen>
   );
 }

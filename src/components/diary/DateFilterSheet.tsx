@@ -1,18 +1,17 @@
 import { endOfDay } from 'date-fns';
 import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
+import { ChipGroup } from '@/components/common/ChipGroup';
 import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
 import { useAdapters } from '@/hooks/useServices';
 import { isSameRange, listDayRangePresets, moveRangeEnd, type DayRange } from '@/lib/diaryFilter';
 import { getDateOfDay, getDayNumber } from '@/lib/diaryIndex';
 import { formatLongDate } from '@/lib/formatting';
-import { spacing } from '@/theme';
 
 const END_LABELS = { firstDay: 'From', lastDay: 'To' };
 
@@ -44,7 +43,7 @@ export function DateFilterSheet({
   return (
     <>
       <BottomSheet title="Dates" onDismiss={onDismiss}>
-        <View style={styles.presets}>
+        <ChipGroup>
           {presets.map(({ label, dayRange: range }) => (
             <Chip
               key={label}
@@ -53,7 +52,7 @@ export function DateFilterSheet({
               onPress={() => selectRange(range)}
             />
           ))}
-        </View>
+        </ChipGroup>
         <ListGroup variant="outlined">
           {(['firstDay', 'lastDay'] as const).map((end) => (
             <ListRow
@@ -83,7 +82,3 @@ export function DateFilterSheet({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-});

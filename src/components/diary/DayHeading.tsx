@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { getDateOfDay } from '@/lib/diaryIndex';
 import type { DayRow } from '@/lib/diaryRows';
 import { formatCount, formatDayLabel } from '@/lib/formatting';
-import { colors, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 export function DayHeading({ row, today }: { row: DayRow; today: Date }): ReactElement {
   return (
@@ -13,9 +14,7 @@ export function DayHeading({ row, today }: { row: DayRow; today: Date }): ReactE
       <AppText role="heading" variant="cardTitle" style={styles.title}>
         {formatDayLabel(getDateOfDay(row.dayNumber), today)}
       </AppText>
-      <AppText variant="caption" color={colors.textSecondary}>
-        {formatCount(row.entryCount, 'entry', 'entries')}
-      </AppText>
+      <Caption>{formatCount(row.entryCount, 'entry', 'entries')}</Caption>
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { AppText } from '@/components/common/AppText';
 import { GradientHeader } from '@/components/common/GradientHeader';
 import { IconButton } from '@/components/common/IconButton';
 import { Illustration } from '@/components/common/Illustration';
-import { TextField } from '@/components/common/TextField';
+import { SearchField } from '@/components/common/SearchField';
 import type { DiaryIndex } from '@/lib/diaryIndex';
 import { formatNumber, pluralizeNoun } from '@/lib/formatting';
 import { colors, sizes, spacing } from '@/theme';
@@ -70,18 +70,14 @@ export function DiaryHeader({
         )}
       </View>
       {entryCount > 0 && isSearching && (
-        <TextField
+        <SearchField
           label="Search your diary"
-          isLabelHidden
-          icon={MagnifyingGlassIcon}
           placeholder="Species, gear or note"
           value={query}
           onChangeText={onQueryChange}
           maxLength={MAX_QUERY_LENGTH}
           autoFocus
-          autoCorrect={false}
           autoCapitalize="none"
-          returnKeyType="search"
           style={styles.search}
         />
       )}

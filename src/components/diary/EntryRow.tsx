@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { PhotoImage } from '@/components/common/PhotoImage';
 import { SpeciesIllustration } from '@/components/common/SpeciesIllustration';
 import { SyncBadge } from '@/components/common/SyncBadge';
@@ -51,13 +52,9 @@ export function EntryRow({ entry, species, isHighlighted, onMatch }: EntryRowPro
             <AppText variant="cardTitle" numberOfLines={2} style={styles.name}>
               {species.name}
             </AppText>
-            <AppText variant="caption" color={colors.textSecondary} style={styles.time}>
-              {formatLocalTime(entry)}
-            </AppText>
+            <Caption style={styles.time}>{formatLocalTime(entry)}</Caption>
           </View>
-          <AppText variant="caption" color={colors.textSecondary} numberOfLines={2}>
-            {getEntrySummary(entry)}
-          </AppText>
+          <Caption numberOfLines={2}>{getEntrySummary(entry)}</Caption>
           <View style={[styles.line, styles.tags]}>
             <Tag label={entry.kind} tone={KIND_TONES[entry.kind]} />
             <SyncBadge state={syncState} />

@@ -2,14 +2,13 @@ import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import type { Restore } from '@/hooks/diary/useRestore';
 import { useAccount } from '@/hooks/useAccount';
 import { formatNumber } from '@/lib/formatting';
-import { colors } from '@/theme';
 
 interface ProgressCardProps {
   title: string;
@@ -20,14 +19,7 @@ interface ProgressCardProps {
 
 function ProgressCard({ title, progress, progressText }: ProgressCardProps): ReactElement {
   return (
-    <Card
-      title={title}
-      accessory={
-        <AppText variant="caption" color={colors.textSecondary}>
-          {progressText}
-        </AppText>
-      }
-    >
+    <Card title={title} accessory={<Caption>{progressText}</Caption>}>
       <ProgressBar progress={progress} accessibilityLabel={title} />
     </Card>
   );

@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
-import { Field } from '@/components/common/Field';
+import { ChipGroup } from '@/components/common/ChipGroup';
 import { ListRow } from '@/components/common/ListRow';
 import { TextField } from '@/components/common/TextField';
-import { formRowStyles } from '@/components/form/formRowStyles';
+import { FormRow } from '@/components/form/FormRow';
 import { useAccount } from '@/hooks/useAccount';
 import { listChoices, type ChoiceName } from '@/lib/entryForm';
 import { MAX_CHOICE_LENGTH } from '@/lib/entryValidation';
@@ -34,7 +34,7 @@ export function ChoiceRow({ name, value, onChange, error }: ChoiceRowProps): Rea
   const { label, icon } = APPEARANCES[name];
   const text = value.trim();
   return (
-    <Field error={error} style={[formRowStyles.row, error !== undefined && formRowStyles.invalid]}>
+    <FormRow error={error}>
       <ListRow
         icon={icon}
         title={text || `Add ${label.toLowerCase()}`}
@@ -51,7 +51,7 @@ export function ChoiceRow({ name, value, onChange, error }: ChoiceRowProps): Rea
           />
         </BottomSheet>
       )}
-    </Field>
+    </FormRow>
   );
 }
 
@@ -73,7 +73,7 @@ function ChoiceList({
 
   return (
     <>
-      <View style={styles.choices}>
+      <ChipGroup>
         {choices.map((choice) => (
           <Chip
             key={choice}
@@ -82,7 +82,7 @@ function ChoiceList({
             onPress={() => selectChoice(choice)}
           />
         ))}
-      </View>
+      </ChipGroup>
       <TextField
         label="In your own words"
         placeholder={APPEARANCES[name].example}
@@ -109,7 +109,6 @@ function ChoiceList({
 }
 
 const styles = StyleSheet.create({
-  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   buttons: { flexDirection: 'row', gap: spacing.xs },
   button: { flex: 1, paddingHorizontal: spacing.xs },
 });

@@ -4,8 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Field, type FieldProps } from '@/components/common/Field';
+import { inputFrameStyles } from '@/components/common/inputFrameStyles';
 import { Touchable } from '@/components/common/Touchable';
 import { useAdapters } from '@/hooks/useServices';
+import { clamp } from '@/lib/clamp';
 import { NUMBER_RULES } from '@/lib/entryValidation';
 import { MAX_NUMBER_INPUT_LENGTH, parseNumberInput } from '@/lib/numberInput';
 import { colors, fonts, radii, sizes, spacing, tones } from '@/theme';
@@ -33,13 +35,18 @@ export function CountStepper({
 
   function stepCount(step: number): void {
     system.playHaptic('selection');
-    onChangeText(String(Math.min(Math.max(count + step, min), max)));
+    onChangeText(String(clamp(count + step, min, max)));
   }
 
   return (
     <Field label={LABEL} error={error} style={style}>
       <View
-        style={[styles.frame, isFocused && styles.focused, error !== undefined && styles.invalid]}
+        style={[
+          inputFrameStyles.frame,
+          styles.frame,
+          isFocused && inputFrameStyles.focused,
+          error !== undefined && inputFrameStyles.invalid,
+        ]}
       >
         <Touchable
           aria-label="One fewer"
@@ -90,12 +97,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.input,
     flexDirection: 'row',
     padding: spacing.xxs,
-    borderWidth: 2,
-    borderColor: colors.border,
-    borderRadius: radii.input,
   },
-  focused: { borderColor: colors.borderFocused },
-  invalid: { borderColor: tones.danger.foreground },
   button: {
     width: 40,
     alignItems: 'center',

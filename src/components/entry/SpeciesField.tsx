@@ -7,6 +7,7 @@ import { Chip } from '@/components/common/Chip';
 import { ChipRow } from '@/components/common/ChipRow';
 import { Field } from '@/components/common/Field';
 import { Illustration } from '@/components/common/Illustration';
+import { inputFrameStyles } from '@/components/common/inputFrameStyles';
 import { Touchable } from '@/components/common/Touchable';
 import { SpeciesSearch } from '@/components/form/SpeciesSearch';
 import { SpeciesSummary } from '@/components/form/SpeciesSummary';
@@ -15,7 +16,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useSpeciesById } from '@/hooks/useSpecies';
 import { listSpeciesSuggestions } from '@/lib/entryForm';
 import { getSpeciesKey, getSpeciesLabel } from '@/lib/species';
-import { colors, radii, spacing, tones } from '@/theme';
+import { colors, radii, spacing } from '@/theme';
 
 interface SpeciesFieldProps {
   form: EntryFields;
@@ -42,7 +43,12 @@ export function SpeciesField({ form, hasSuggestions }: SpeciesFieldProps): React
         <Touchable
           aria-label={label ? `Species: ${label.name}` : 'Choose a species'}
           onPress={() => setIsSearching(true)}
-          style={[styles.frame, label && styles.filled, error !== undefined && styles.invalid]}
+          style={[
+            inputFrameStyles.frame,
+            styles.frame,
+            label && inputFrameStyles.focused,
+            error !== undefined && inputFrameStyles.invalid,
+          ]}
         >
           {label ? (
             <SpeciesSummary label={label} />
@@ -95,12 +101,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     padding: 7,
     paddingRight: 14,
-    borderWidth: 2,
-    borderColor: colors.border,
-    borderRadius: radii.input,
   },
-  filled: { borderColor: colors.borderFocused },
-  invalid: { borderColor: tones.danger.foreground },
   placeholder: { flex: 1, paddingLeft: 7 },
   chipDrawing: {
     marginLeft: -spacing.xs,

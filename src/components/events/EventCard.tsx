@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import { Tag } from '@/components/common/Tag';
 import { Touchable } from '@/components/common/Touchable';
@@ -39,22 +40,17 @@ export function EventCard({ event, onPress, accessory }: EventCardProps): ReactE
           </AppText>
         </View>
         <View style={styles.texts}>
-          <AppText variant="caption" color={colors.textSecondary}>
+          <Caption>
             {`${EVENT_KIND_LABELS[event.kind]} · ${format(startsAt, 'EEE')} ${formatTime(startsAt)}`}
-          </AppText>
+          </Caption>
           <AppText variant="cardTitle" numberOfLines={3}>
             {event.title}
           </AppText>
           <View style={styles.place}>
             <MapPinIcon size={15} color={colors.textSecondary} />
-            <AppText
-              variant="caption"
-              color={colors.textSecondary}
-              numberOfLines={2}
-              style={styles.texts}
-            >
+            <Caption numberOfLines={2} style={styles.texts}>
               {event.place}
-            </AppText>
+            </Caption>
           </View>
         </View>
       </Touchable>

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import { PinMap } from '@/components/common/PinMap';
 import { formatCoordinates } from '@/lib/coordinates';
 import type { EventResponse } from '@/services/api/generated';
-import { colors } from '@/theme';
 
 /** The optional parts of an event. */
 export function EventDetails({
@@ -23,9 +23,7 @@ export function EventDetails({
       {lat !== null && lng !== null && (
         <Card title="Where to meet">
           <PinMap pin={{ lat, lng }} accessibilityLabel="Map of the meeting point" />
-          <AppText selectable variant="caption" color={colors.textSecondary}>
-            {formatCoordinates({ lat, lng })}
-          </AppText>
+          <Caption selectable>{formatCoordinates({ lat, lng })}</Caption>
         </Card>
       )}
     </>

@@ -1,18 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { describePlaces } from '@/lib/event';
 import type { EventResponse } from '@/services/api/generated';
-import { colors } from '@/theme';
 
 export function EventPlaces({ event }: { event: EventResponse }): ReactElement {
   return (
     <View style={styles.places}>
-      <AppText variant="caption" color={colors.textSecondary}>
-        {describePlaces(event)}
-      </AppText>
+      <Caption>{describePlaces(event)}</Caption>
       {event.capacity !== null && (
         <ProgressBar
           progress={event.rsvpCount / event.capacity}

@@ -1,13 +1,12 @@
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { useState, type ReactElement } from 'react';
 
-import { Field } from '@/components/common/Field';
 import { ListRow } from '@/components/common/ListRow';
 import { useAdapters } from '@/hooks/useServices';
 import { formatDayAndTime } from '@/lib/formatting';
 import type { DatePickerProps } from '@/services/device/system';
 
-import { formRowStyles } from './formRowStyles';
+import { FormRow } from './FormRow';
 
 type DateRange = Pick<DatePickerProps, 'minimumDate' | 'maximumDate'>;
 
@@ -35,7 +34,7 @@ export function DateTimeRow({
   const [openRange, setOpenRange] = useState<DateRange | null>(null);
   const text = formatDayAndTime(value);
   return (
-    <Field error={error} style={[formRowStyles.row, error !== undefined && formRowStyles.invalid]}>
+    <FormRow error={error}>
       <ListRow
         icon={ClockIcon}
         title={text}
@@ -56,6 +55,6 @@ export function DateTimeRow({
           onCancel={() => setOpenRange(null)}
         />
       )}
-    </Field>
+    </FormRow>
   );
 }

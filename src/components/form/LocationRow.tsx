@@ -2,14 +2,13 @@ import { GpsSlashIcon } from 'phosphor-react-native/src/icons/GpsSlash';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { useState, type ReactElement } from 'react';
 
-import { Field } from '@/components/common/Field';
 import { ListRow, type ListRowProps } from '@/components/common/ListRow';
-import { useIsLocationOff } from '@/hooks/form/useIsLocationOff';
+import { useIsLocationOff } from '@/hooks/useIsLocationOff';
 import { useZonesAt } from '@/hooks/zones/useZonesAt';
 import { formatCoordinates, type Bounds } from '@/lib/coordinates';
 import { formatAccuracy, MAX_PRECISE_ACCURACY_M, type FormLocation } from '@/lib/formLocation';
 
-import { formRowStyles } from './formRowStyles';
+import { FormRow } from './FormRow';
 import { LocationPicker } from './LocationPicker';
 
 interface LocationRowProps {
@@ -64,7 +63,7 @@ export function LocationRow({
     ? describeLocation(value, zone?.name)
     : describeEmptyRow(placeholder, isLocationOff);
   return (
-    <Field error={error} style={[formRowStyles.row, error !== undefined && formRowStyles.invalid]}>
+    <FormRow error={error}>
       <ListRow
         {...row}
         accessibilityLabel={`${label}: ${[row.title, row.value].filter(Boolean).join(', ')}`}
@@ -79,6 +78,6 @@ export function LocationRow({
           onDismiss={() => setIsPicking(false)}
         />
       )}
-    </Field>
+    </FormRow>
   );
 }

@@ -5,8 +5,9 @@ import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { Field, type FieldProps } from '@/components/common/Field';
+import { inputFrameStyles } from '@/components/common/inputFrameStyles';
 import { Notice } from '@/components/common/Notice';
 import { OptionSheet } from '@/components/common/OptionSheet';
 import { PhotoImage } from '@/components/common/PhotoImage';
@@ -14,7 +15,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { usePhotoPicking } from '@/hooks/form/usePhotoPicking';
 import { useServices } from '@/hooks/useServices';
 import { MAX_PHOTO_COUNT, type Photo } from '@/lib/photo';
-import { colors, radii, spacing, tones } from '@/theme';
+import { colors, radii, spacing } from '@/theme';
 
 import { AddingPhotoDialog } from './AddingPhotoDialog';
 import { PhotoViewer } from './PhotoViewer';
@@ -91,12 +92,12 @@ export function PhotoField({
             aria-busy={isBusy}
             disabled={isBusy}
             onPress={() => setIsChoosingSource(true)}
-            style={[styles.add, fieldProps.error !== undefined && styles.invalid]}
+            style={[styles.add, fieldProps.error !== undefined && inputFrameStyles.invalid]}
           >
             <CameraIcon size={24} color={colors.textSecondary} />
-            <AppText variant="caption" color={colors.textSecondary} maxFontSizeMultiplier={1.4}>
+            <Caption maxFontSizeMultiplier={1.4}>
               {maxCount === 1 ? 'Photo' : `${photos.length}/${maxCount}`}
-            </AppText>
+            </Caption>
           </Touchable>
         )}
         {children}
@@ -159,5 +160,4 @@ const styles = StyleSheet.create({
     borderColor: colors.switchTrack,
     borderRadius: radii.thumbnail,
   },
-  invalid: { borderColor: tones.danger.foreground },
 });

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState, type ReactElement } from 'react';
@@ -7,18 +6,17 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
-import { EmptyState } from '@/components/common/EmptyState';
 import { FullScreenModal } from '@/components/common/FullScreenModal';
 import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
-import { TextField } from '@/components/common/TextField';
+import { SearchField } from '@/components/common/SearchField';
 import { Touchable } from '@/components/common/Touchable';
 import { useSpeciesSearch } from '@/hooks/form/useSpeciesSearch';
-import { useAccount } from '@/hooks/useAccount';
 import type { SpeciesReference } from '@/lib/species';
 import { MAX_SPECIES_TEXT_LENGTH } from '@/lib/speciesSearch';
 import { colors, radii, sizes, spacing } from '@/theme';
 
+import { EmptySpeciesResults } from './EmptySpeciesResults';
 import { SpeciesSummary } from './SpeciesSummary';
 
 interface SpeciesSearchProps {
@@ -38,16 +36,16 @@ export function SpeciesSearch({
   onSelect,
   ...contentProps
 }: SpeciesSearchProps): ReactElement {
-  function close(): void {
+  function closeSearch(): void {
     Keyboard.dismiss();
     onDismiss();
   }
   return (
-    <FullScreenModal title={title} isScrollable={false} onDismiss={close}>
+    <FullScreenModal title={title} isScrollable={false} onDismiss={closeSearch}>
       <SearchContent
         {...contentProps}
         onSelect={(species) => {
-          close();
+          closeSearch();
           onSelect(species);
         }}
       />
@@ -88,14 +86,10 @@ function SearchContent({
   return (
     <>
       <View style={styles.header}>
-        <TextField
+        <SearchField
           label="Search species"
-          isLabelHidden
-          icon={MagnifyingGlassIcon}
           placeholder="Search by name"
           autoFocus
-          autoCorrect={false}
-          returnKeyType="search"
           maxLength={MAX_SPECIES_TEXT_LENGTH}
           value={query}
           onChangeText={setQuery}
@@ -129,7 +123,7 @@ function SearchContent({
           </Touchable>
         )}
         ListEmptyComponent={
-          <EmptyResults
+          <EmptySpeciesResults
             isTableMissing={isTableMissing}
             hasQuery={text !== ''}
             allowsFreeText={allowsFreeText}
@@ -137,57 +131,6 @@ function SearchContent({
         }
       />
     </>
-  );
-}
-
-interface EmptyResultsProps {
-  isTableMissing: boolean;
-  hasQuery: boolean;
-  allowsFreeText: boolean;
-}
-
-function EmptyResults({
-  isTableMissing,
-  hasQuery,
-  allowsFreeText,
-}: EmptyResultsProps): ReactElement {
-  const account = useAccount();
-  const [isSyncing, setIsSyncing] = useState(false);
-
-  async function downloadTable(): Promise<void> {
-    setIsSyncing(true);
-    await account.syncEverything();
-    setIsSyncing(false);
-  }
-
-  if (isTableMissing) {
-    const advice = allowsFreeText ? ' For now, type the name in your own words.' : '';
-    return (
-      <EmptyState
-        illustration="turtle"
-        title="No species list yet"
-        message={`It downloads once, as soon as you have signal.${advice}`}
-        action={{
-          label: 'Try again',
-          variant: 'secondary',
-          isBusy: isSyncing,
-          onPress: downloadTable,
-        }}
-      />
-    );
-  }
-  return hasQuery ? (
-    <EmptyState
-      illustration="cephalopod"
-      title="No match in the list"
-      message="Try another spelling or name."
-    />
-  ) : (
-    <EmptyState
-      illustration="fish"
-      title="What was it?"
-      message="Search by any name you know it by. It works with no signal."
-    />
   );
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { SpeciesIllustration } from '@/components/common/SpeciesIllustration';
 import type { SpeciesLabel } from '@/lib/species';
 import { colors, spacing } from '@/theme';
@@ -23,11 +24,7 @@ export function SpeciesSummary({ label, otherName }: SpeciesSummaryProps): React
             {label.scientificName}
           </AppText>
         )}
-        {otherName !== undefined && (
-          <AppText variant="caption" color={colors.textSecondary}>
-            {`Also called ${otherName}`}
-          </AppText>
-        )}
+        {otherName !== undefined && <Caption>{`Also called ${otherName}`}</Caption>}
       </View>
     </View>
   );

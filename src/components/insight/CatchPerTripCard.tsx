@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { Circle, G, Line, Path } from 'react-native-svg';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import { getDateOfDay } from '@/lib/diaryIndex';
 import { formatCount, formatNumber } from '@/lib/formatting';
@@ -13,7 +14,6 @@ import type { CatchPerTrip, Trip } from '@/lib/insight';
 import { describeTrips, formatChartValue } from '@/lib/insightText';
 import { colors, tones } from '@/theme';
 
-import { Caption } from './Caption';
 import { Chart, ChartLabel } from './Chart';
 
 const PLOTTED_TRIP_COUNT = 12;

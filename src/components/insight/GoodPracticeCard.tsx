@@ -4,13 +4,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import { IconBadge } from '@/components/common/IconBadge';
 import { GOOD_PRACTICE } from '@/lib/goodPractice';
 import type { Species } from '@/lib/species';
 import { colors, spacing } from '@/theme';
-
-import { Caption } from './Caption';
 
 const TOPICS = [
   { topic: 'watching', title: 'Watching', icon: BinocularsIcon, tone: 'info' },

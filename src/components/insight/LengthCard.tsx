@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 import { Circle, Rect } from 'react-native-svg';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import { formatNumber } from '@/lib/formatting';
 import type { LengthSummary, MinimumLength } from '@/lib/insight';
 import { colors, spacing, tones } from '@/theme';
 
-import { Caption } from './Caption';
 import { Chart } from './Chart';
 
 const GAUGE_HEIGHT = 24;

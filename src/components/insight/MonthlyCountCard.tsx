@@ -4,13 +4,13 @@ import { format } from 'date-fns';
 import type { ReactElement } from 'react';
 import { G, Rect } from 'react-native-svg';
 
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import { formatNumber } from '@/lib/formatting';
 import { describeMonthlyCounts, formatChartValue } from '@/lib/insightText';
 import type { MonthlyCount, Trend } from '@/lib/trend';
 import { colors, fonts, tones } from '@/theme';
 
-import { Caption } from './Caption';
 import { Chart, ChartLabel } from './Chart';
 
 const CHART_HEIGHT = 124;

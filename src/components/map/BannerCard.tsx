@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { IconBadge } from '@/components/common/IconBadge';
 import { Touchable } from '@/components/common/Touchable';
 import { colors, radii, shadows, spacing, tones, type Tone } from '@/theme';
@@ -38,11 +39,7 @@ export function BannerCard({
     <>
       <IconBadge icon={icon} tone={tone} size={isNarrow ? 32 : 44} />
       <View style={styles.texts}>
-        {hasOverline && (
-          <AppText variant="caption" color={colors.textSecondary} {...TEXT_PROPS}>
-            {overline}
-          </AppText>
-        )}
+        {hasOverline && <Caption {...TEXT_PROPS}>{overline}</Caption>}
         <AppText variant="cardTitle" {...TEXT_PROPS}>
           {title}
         </AppText>

@@ -1,4 +1,3 @@
-import { parseISO } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -8,9 +7,8 @@ import { ListRow } from '@/components/common/ListRow';
 import { SpeciesIllustration } from '@/components/common/SpeciesIllustration';
 import { useEntries } from '@/hooks/useEntries';
 import { useSpeciesById } from '@/hooks/useSpecies';
-import { getLocalDateTime } from '@/lib/entry';
-import { KIND_LABELS } from '@/lib/entryLabels';
-import { formatCount, formatDayAndTime, formatNumber } from '@/lib/formatting';
+import { describeKindAndTime } from '@/lib/entryLabels';
+import { formatCount, formatNumber } from '@/lib/formatting';
 import { getSpeciesLabel } from '@/lib/species';
 
 /** A sheet mounts all its rows, and a favourite mark can hold thousands of entries. */
@@ -43,7 +41,7 @@ export function EntriesAtSpotSheet({
               key={entry.id}
               leading={<SpeciesIllustration group={group} size={48} />}
               title={name}
-              subtitle={`${KIND_LABELS[entry.kind]} · ${formatDayAndTime(parseISO(getLocalDateTime(entry)))}`}
+              subtitle={describeKindAndTime(entry)}
               value={`×${formatNumber(entry.count)}`}
               onPress={() => onSelect(entry.id)}
             />

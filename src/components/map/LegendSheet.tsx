@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
 import { BottomSheet } from '@/components/common/BottomSheet';
+import { Caption } from '@/components/common/Caption';
 import { ListRow } from '@/components/common/ListRow';
 import { SpeciesIllustration } from '@/components/common/SpeciesIllustration';
 import { ZONE_APPEARANCES } from '@/components/zones/zoneAppearance';
 import { ZONE_TYPE_DESCRIPTIONS, ZONE_TYPE_LABELS, ZONE_TYPES, type ZoneType } from '@/lib/zone';
-import { colors, radii, tones, zoneColors } from '@/theme';
+import { radii, tones, zoneColors } from '@/theme';
 
 const SWATCH_SIZE = 44;
 
@@ -39,9 +39,9 @@ export function LegendSheet({ onDismiss }: { onDismiss: () => void }): ReactElem
           subtitle="Only you see them. A number counts nearby entries."
         />
       </View>
-      <AppText variant="caption" color={colors.textSecondary}>
+      <Caption>
         Tap a zone to read its rules. Zones stay on your phone, so they work without signal.
-      </AppText>
+      </Caption>
     </BottomSheet>
   );
 }

@@ -6,9 +6,9 @@ import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import type { ComponentType, ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { FactList, type Fact } from '@/components/account/FactList';
 import { Button } from '@/components/common/Button';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
+import { FactList, type Fact } from '@/components/common/FactList';
 import { useAction } from '@/hooks/useAction';
 import { BACKGROUND_LOCATION_DISCLOSURE, type PermissionStep } from '@/lib/onboarding';
 

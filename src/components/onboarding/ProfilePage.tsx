@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { CheckboxRow } from '@/components/account/CheckboxRow';
-import { TextLink } from '@/components/account/TextLink';
 import { Button } from '@/components/common/Button';
+import { CheckboxRow } from '@/components/common/CheckboxRow';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { Field } from '@/components/common/Field';
+import { TextLink } from '@/components/common/TextLink';
 import { ProfileFields } from '@/components/profile/ProfileFields';
 import { RefusedNameNotice } from '@/components/profile/RefusedNameNotice';
 import { useAction } from '@/hooks/useAction';

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { IconBadge } from '@/components/common/IconBadge';
 import { Illustration, type IllustrationName } from '@/components/common/Illustration';
 import { colors, radii, shadows, spacing, tones, zoneColors, type Tone } from '@/theme';
@@ -84,9 +85,7 @@ export function Callout({
           <AppText variant="cardTitle" allowFontScaling={false}>
             {title}
           </AppText>
-          <AppText variant="caption" color={colors.textSecondary} allowFontScaling={false}>
-            {text}
-          </AppText>
+          <Caption allowFontScaling={false}>{text}</Caption>
         </View>
       </View>
     </SceneItem>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { FactList } from '@/components/account/FactList';
 import { SCIENCE_FACTS } from '@/components/account/privacyFacts';
 import { Button } from '@/components/common/Button';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
+import { FactList } from '@/components/common/FactList';
 import { useAction } from '@/hooks/useAction';
 import { useAccount } from '@/hooks/useAccount';
 

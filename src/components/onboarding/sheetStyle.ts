@@ -1,15 +1,13 @@
 import type { ViewStyle } from 'react-native';
 
-import { colors, spacing } from '@/theme';
-
-const CORNER_RADIUS = 28;
+import { colors, radii, spacing } from '@/theme';
 
 /** The white sheet that overlaps the bottom of a scene. */
 export const sheetStyle: ViewStyle = {
-  marginTop: -CORNER_RADIUS,
+  marginTop: -radii.sheet,
   paddingTop: spacing.xl,
   paddingHorizontal: spacing.xl,
-  borderTopLeftRadius: CORNER_RADIUS,
-  borderTopRightRadius: CORNER_RADIUS,
+  borderTopLeftRadius: radii.sheet,
+  borderTopRightRadius: radii.sheet,
   backgroundColor: colors.surface,
 };

@@ -2,11 +2,11 @@ import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { TextLink } from '@/components/account/TextLink';
-import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { SwitchRow } from '@/components/common/SwitchRow';
+import { TextLink } from '@/components/common/TextLink';
 import { useAction } from '@/hooks/useAction';
 import { usePermissions } from '@/hooks/profile/usePermissions';
 import { useUpdateProfile } from '@/hooks/profile/useUpdateProfile';
@@ -14,7 +14,7 @@ import { useProfile } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
 import { BACKGROUND_LOCATION_DISCLOSURE, type PermissionStep } from '@/lib/onboarding';
 import { findAlertLimitation } from '@/lib/profileLabels';
-import { colors, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 /** Lines up with the titles of the rows, past their icons. */
 const TEXT_INDENT = 48;
@@ -58,9 +58,7 @@ export function ZoneAlertSetting(): ReactElement {
       />
       {limitation && (
         <View style={styles.limitation}>
-          <AppText variant="caption" color={colors.textSecondary}>
-            {limitation.message}
-          </AppText>
+          <Caption>{limitation.message}</Caption>
           <TextLink label={limitation.actionLabel} onPress={() => startGrant(limitation.request)} />
           <ErrorNotice error={grant.error} />
         </View>

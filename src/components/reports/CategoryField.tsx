@@ -3,9 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Field } from '@/components/common/Field';
+import { inputFrameStyles } from '@/components/common/inputFrameStyles';
 import { Touchable } from '@/components/common/Touchable';
 import { REPORT_CATEGORIES, REPORT_CATEGORY_LABELS, type ReportCategory } from '@/lib/report';
-import { colors, radii, spacing, tones } from '@/theme';
+import { colors, spacing, tones } from '@/theme';
 
 import { CATEGORY_APPEARANCES } from './reportAppearance';
 
@@ -36,9 +37,10 @@ export function CategoryField({ value, onChange, error }: CategoryFieldProps): R
               aria-checked={isSelected}
               onPress={() => onChange(category)}
               style={[
+                inputFrameStyles.frame,
                 styles.tile,
                 { width: tileWidth },
-                error !== undefined && styles.invalid,
+                error !== undefined && inputFrameStyles.invalid,
                 isSelected && styles.selected,
               ]}
             >
@@ -68,11 +70,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
-    borderWidth: 2,
-    borderColor: colors.border,
-    borderRadius: radii.input,
   },
   selected: { borderColor: colors.primary, backgroundColor: tones.info.background },
-  invalid: { borderColor: tones.danger.foreground },
   label: { flex: 1 },
 });

@@ -1,13 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { TextField } from '@/components/common/TextField';
+import { SearchField } from '@/components/common/SearchField';
 import { reportLookupSchema } from '@/lib/reportCode';
 
 const MAX_TYPED_LENGTH = 32;
@@ -28,15 +27,11 @@ export function LookupCard(): ReactElement {
         control={control}
         name="refCode"
         render={({ field, fieldState }) => (
-          <TextField
+          <SearchField
             label="Reference code"
-            isLabelHidden
-            icon={MagnifyingGlassIcon}
             placeholder="8 letters and numbers"
             autoCapitalize="characters"
             autoComplete="off"
-            autoCorrect={false}
-            enterKeyHint="search"
             maxLength={MAX_TYPED_LENGTH}
             value={field.value}
             error={fieldState.error?.message}

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { useCopyText } from '@/hooks/reports/useCopyText';
+import { useCopyText } from '@/hooks/useCopyText';
 import { formatRefCode } from '@/lib/reportCode';
 import { colors, spacing } from '@/theme';
 

@@ -16,7 +16,7 @@ import { PhotoField } from '@/components/form/PhotoField';
 import { useFieldScroll } from '@/hooks/form/useFieldScroll';
 import { useReportForm } from '@/hooks/reports/useReportForm';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useZoneQuery } from '@/hooks/zones/useZoneQuery';
+import { useZoneShape } from '@/hooks/zones/useZoneShape';
 import type { Coordinates } from '@/lib/coordinates';
 import { MAX_REPORT_DESCRIPTION_LENGTH } from '@/lib/reportForm';
 import { coversPoint, getPolygonBounds, padBounds } from '@/lib/zoneGeometry';
@@ -33,9 +33,7 @@ interface ReportFormProps {
 }
 
 export function ReportForm({ zoneId, onQueued }: ReportFormProps): ReactElement {
-  const shape = useZoneQuery(
-    useCallback(async (lookup) => (zoneId ? lookup.loadShape(zoneId) : undefined), [zoneId]),
-  );
+  const shape = useZoneShape(zoneId);
   const acceptsFix = useCallback(
     (fix: Coordinates) => !zoneId || (shape !== undefined && coversPoint(shape.polygons, fix)),
     [shape, zoneId],

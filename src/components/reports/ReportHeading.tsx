@@ -2,10 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { IconBadge } from '@/components/common/IconBadge';
 import { formatDayAndTime } from '@/lib/formatting';
 import { REPORT_CATEGORY_LABELS, type ReportContent } from '@/lib/report';
-import { colors, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { CATEGORY_APPEARANCES } from './reportAppearance';
 
@@ -20,9 +21,7 @@ export function ReportHeading({ report, trailing }: ReportHeadingProps): ReactEl
       <IconBadge {...CATEGORY_APPEARANCES[report.category]} size={44} />
       <View style={styles.texts}>
         <AppText variant="cardTitle">{REPORT_CATEGORY_LABELS[report.category]}</AppText>
-        <AppText variant="caption" color={colors.textSecondary}>
-          {formatDayAndTime(new Date(report.observedAt))}
-        </AppText>
+        <Caption>{formatDayAndTime(new Date(report.observedAt))}</Caption>
       </View>
       {trailing}
     </View>

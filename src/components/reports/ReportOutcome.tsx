@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SessionExpiredNotice } from '@/components/account/SessionExpiredNotice';
-import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { Caption } from '@/components/common/Caption';
 import { Screen } from '@/components/common/Screen';
 import { navigateBack } from '@/hooks/navigateBack';
 import { useSentRefCode, useUnsentReports, useUnsentReportState } from '@/hooks/reports/useReports';
 import type { UnsentReport } from '@/lib/report';
 import { describeUnsentReport } from '@/lib/reportLabels';
-import { colors, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { OutcomeSummary } from './OutcomeSummary';
 import { RefCodeCard } from './RefCodeCard';
@@ -29,9 +29,9 @@ function SentOutcome({ refCode }: { refCode: string }): ReactElement {
         message="Thank you for looking after the sea."
       />
       <RefCodeCard refCode={refCode} />
-      <AppText variant="caption" color={colors.textSecondary} align="center">
+      <Caption align="center">
         Only this code can follow your report. Find it again in Profile, until you sign out.
-      </AppText>
+      </Caption>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
@@ -11,7 +11,6 @@ import { Screen } from '@/components/common/Screen';
 import { useReportStatus } from '@/hooks/reports/useReportStatus';
 import { hasErrorCode } from '@/lib/errors';
 import { refCodeSchema } from '@/lib/reportCode';
-import { colors } from '@/theme';
 
 import { RefCodeCard } from './RefCodeCard';
 import { RemoveRefCodeButton } from './RemoveRefCodeButton';
@@ -46,9 +45,7 @@ function StatusLookup({ refCode }: { refCode: string }): ReactElement {
                 <Card>
                   <StatusTimeline status={status} />
                 </Card>
-                <AppText variant="caption" color={colors.textSecondary} align="center">
-                  Checking uses only the code, never your account.
-                </AppText>
+                <Caption align="center">Checking uses only the code, never your account.</Caption>
               </>
             )}
           </QueryContent>

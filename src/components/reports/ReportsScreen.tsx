@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { SessionExpiredNotice } from '@/components/account/SessionExpiredNotice';
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
@@ -13,7 +14,7 @@ import { Screen } from '@/components/common/Screen';
 import { useRefCodes, useUnsentReports } from '@/hooks/reports/useReports';
 import { useAccount } from '@/hooks/useAccount';
 import { formatRefCode } from '@/lib/reportCode';
-import { colors, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { LookupCard } from './LookupCard';
 import { UnsentReportCard } from './UnsentReportCard';
@@ -36,10 +37,10 @@ function RefCodeList({ refCodes }: { refCodes: readonly string[] }): ReactElemen
           />
         ))}
       </ListGroup>
-      <AppText variant="caption" color={colors.textSecondary} style={styles.note}>
+      <Caption style={styles.note}>
         Latest first. This phone keeps nothing else about a sent report, and signing out clears the
         codes.
-      </AppText>
+      </Caption>
     </>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { Tag } from '@/components/common/Tag';
 import {
   REPORT_STATUS_DESCRIPTIONS,
@@ -64,9 +65,7 @@ function TimelineStep({ step, state }: { step: ReportStatus; state: StepState })
           </AppText>
           {state === 'current' && <Tag label="Now" tone="info" />}
         </View>
-        <AppText variant="caption" color={colors.textSecondary}>
-          {message}
-        </AppText>
+        <Caption>{message}</Caption>
       </View>
     </View>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { SpeciesIllustration } from '@/components/common/SpeciesIllustration';
@@ -14,7 +15,7 @@ import { formatCount, formatLongDate } from '@/lib/formatting';
 import { getSpeciesLabel } from '@/lib/species';
 import { ZONE_TYPE_DESCRIPTIONS, ZONE_TYPE_LABELS, type Zone } from '@/lib/zone';
 import { describeSeason, describeSpeciesLimit, describeZone, isZoneInForce } from '@/lib/zoneRules';
-import { colors, radii, shadows, spacing, tones } from '@/theme';
+import { radii, shadows, spacing, tones } from '@/theme';
 
 import { ZONE_APPEARANCES } from './zoneAppearance';
 import { ZoneTypeTag } from './ZoneTypeTag';
@@ -36,9 +37,9 @@ export function ZoneSummaryCard({
       <AppText role="heading" variant="heading">
         {zone.name}
       </AppText>
-      <AppText variant="caption" color={colors.textSecondary}>
+      <Caption>
         {zone.type === 'seasonal' ? updateText : `${describeSeason(zone)} · ${updateText}`}
-      </AppText>
+      </Caption>
     </Card>
   );
 }

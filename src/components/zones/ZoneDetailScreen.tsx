@@ -5,8 +5,8 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { Caption } from '@/components/common/Caption';
 import { EmptyState } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
 import { PullToRefresh } from '@/components/common/PullToRefresh';
@@ -86,9 +86,7 @@ function ZoneDetail({ zone, spot }: { zone: Zone; spot: Coordinates | null }): R
           <ZoneRulesCard zone={zone} />
           {zone.speciesLimits.length > 0 && <SpeciesLimitsCard zone={zone} />}
           {otherZones.length > 0 && <OtherZonesCard zones={otherZones} spot={spot} />}
-          <AppText variant="caption" color={colors.textSecondary} align="center">
-            This is a guide. The official rules always prevail.
-          </AppText>
+          <Caption align="center">This is a guide. The official rules always prevail.</Caption>
         </View>
       </ScrollView>
       {isMapScrolledAway ? (

@@ -1,5 +1,3 @@
-import { format } from 'date-fns';
-
 import { useAccount } from '@/hooks/useAccount';
 import { useAction, type Action } from '@/hooks/useAction';
 import { useAdapters } from '@/hooks/useServices';
@@ -7,12 +5,9 @@ import { useShareDownload } from '@/hooks/useShareDownload';
 import { useSpeciesById } from '@/hooks/useSpecies';
 import { useZones } from '@/hooks/zones/useZones';
 import { createDiaryCsv } from '@/lib/diaryCsv';
+import { formatExportFileName } from '@/lib/formatting';
 import { getAccountExportUrl } from '@/services/api/account';
 import { fetchProfile } from '@/services/api/profile';
-
-function createFileName(subject: string, extension: string): string {
-  return `shoalbook-${subject}-${format(new Date(), 'yyyy-MM-dd')}.${extension}`;
-}
 
 export function useDiaryExport(): Action<[]> {
   const { diary } = useAccount();
@@ -22,7 +17,7 @@ export function useDiaryExport(): Action<[]> {
   return useAction(async () => {
     const zoneNamesById = new Map(zones.map(({ id, name }) => [id, name]));
     await files.shareText(
-      { fileName: createFileName('diary', 'csv'), mimeType: 'text/csv' },
+      { fileName: formatExportFileName('diary', 'csv', new Date()), mimeType: 'text/csv' },
       await createDiaryCsv(diary.listEntries(), speciesById, zoneNamesById),
     );
   });
@@ -35,7 +30,7 @@ export function useAccountExport(): Action<[]> {
     // Only for its error, which says why a download would fail.
     await fetchProfile(client);
     await shareDownload(
-      { fileName: createFileName('export', 'zip'), mimeType: 'application/zip' },
+      { fileName: formatExportFileName('export', 'zip', new Date()), mimeType: 'application/zip' },
       getAccountExportUrl(client),
     );
   });

@@ -1,5 +1,5 @@
+import { useIsLocationOff } from '@/hooks/useIsLocationOff';
 import { getZoneBannerState, type ZoneBannerState } from '@/lib/zoneBanner';
-import { isLocationGranted } from '@/stores/position';
 
 import { useCurrentTime } from '../useCurrentTime';
 import { usePosition } from '../usePosition';
@@ -7,13 +7,14 @@ import { useZoneDownload } from '../zones/useZoneDownload';
 import { useOptionalZonesAt } from '../zones/useZonesAt';
 
 export function useZoneBanner(): ZoneBannerState {
-  const { permission, isUnavailable, fix } = usePosition();
+  const { fix } = usePosition();
+  const isLocationOff = useIsLocationOff();
   const zonesAtFix = useOptionalZonesAt(fix);
   const { isDownloaded } = useZoneDownload();
   const now = useCurrentTime();
 
   return getZoneBannerState({
-    isLocationOff: isUnavailable || (permission !== null && !isLocationGranted(permission)),
+    isLocationOff,
     areZonesDownloaded: isDownloaded,
     fix,
     zonesAtFix,

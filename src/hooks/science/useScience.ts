@@ -4,10 +4,10 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { format } from 'date-fns';
 
 import { useAccount } from '@/hooks/useAccount';
 import { useShareDownload } from '@/hooks/useShareDownload';
+import { formatExportFileName } from '@/lib/formatting';
 import type { ScienceSummary } from '@/services/api/generated';
 import { fetchScienceSummary, getScienceArchiveUrl } from '@/services/api/science';
 
@@ -24,7 +24,7 @@ export function useExportArchive(): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: async () => {
       queryClient.setQueryData(SUMMARY_KEY, await fetchScienceSummary(client));
-      const fileName = `shoalbook-darwin-core-${format(new Date(), 'yyyy-MM-dd')}.zip`;
+      const fileName = formatExportFileName('darwin-core', 'zip', new Date());
       await shareDownload({ fileName, mimeType: 'application/zip' }, getScienceArchiveUrl(client));
     },
   });

@@ -1,16 +1,13 @@
-import { useCallback } from 'react';
-
 import type { Coordinates, PositionFix } from '@/lib/coordinates';
 import type { Zone } from '@/lib/zone';
 import { selectZonesInForce } from '@/lib/zoneRules';
-import type { ZoneLookup } from '@/services/zones/zoneLookup';
 import type { ZoneShape } from '@/services/zones/zoneStorage';
 
 import { useCurrentTime } from '../useCurrentTime';
 import { usePosition } from '../usePosition';
-import { useZoneQuery } from './useZoneQuery';
 import { useZonesAt } from './useZonesAt';
 import { useZonesAtUser } from './useZonesAtUser';
+import { useZoneShape } from './useZoneShape';
 
 interface ZoneSurroundings {
   /** `undefined` until the geometry has been read. */
@@ -24,9 +21,7 @@ interface ZoneSurroundings {
 export function useZoneSurroundings(zone: Zone, tappedSpot: Coordinates | null): ZoneSurroundings {
   const { fix } = usePosition();
   const now = useCurrentTime();
-  const shape = useZoneQuery(
-    useCallback((lookup: ZoneLookup) => lookup.loadShape(zone.id), [zone.id]),
-  );
+  const shape = useZoneShape(zone.id);
   const includesZone = (zones: readonly Zone[]): boolean => zones.some(({ id }) => id === zone.id);
 
   const [west, south, east, north] = zone.bbox;

@@ -1,4 +1,5 @@
 import type { AxiosRequestConfig } from 'axios';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { UploadPart } from '@/services/device/files';
 
@@ -19,7 +20,7 @@ import {
 import { castToBlob, serializeMultipart } from './multipart';
 
 /** Covers 50 MB at 1 Mbit/s, and the 30 s that the server then needs for it. */
-const ZONE_FILE_TIMEOUT_MS = 10 * 60_000;
+const ZONE_FILE_TIMEOUT_MS = 10 * millisecondsInMinute;
 
 export interface ZoneFileUpload {
   part: UploadPart;

@@ -1,3 +1,4 @@
+import { millisecondsInWeek } from 'date-fns/constants';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
@@ -21,7 +22,7 @@ import type { Credentials } from './credentials';
 
 const PROFILE_KEY = 'profile';
 /** Rare, because a renewal writes a row of the user's, perhaps just as a queued report is sent. */
-const TOKEN_RENEWAL_INTERVAL_MS = 7 * 24 * 3_600_000;
+const TOKEN_RENEWAL_INTERVAL_MS = millisecondsInWeek;
 
 const profileStateSchema = z.object({
   /** The server's profile with `pendingChanges` applied. */

@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { ErrorState } from '@/components/common/ErrorState';
+import { QueryPlaceholder } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
-import { SkeletonList } from '@/components/common/SkeletonList';
 import { useEvent } from '@/hooks/events/useEvent';
 
 import { EventForm } from './EventForm';
 
 export function EditEventScreen({ eventId }: { eventId: string }): ReactElement {
-  const { data: event, error, refetch } = useEvent(eventId);
-  if (event) {
-    return <EventForm event={event} />;
+  const query = useEvent(eventId);
+  if (query.data) {
+    return <EventForm event={query.data} />;
   }
   return (
     <Screen title="Edit event" backKind="close">
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonList />}
+      <QueryPlaceholder query={query} />
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { OrganisationField } from '@/components/admin/OrganisationField';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
+import { ChipGroup } from '@/components/common/ChipGroup';
 import { DiscardDialog } from '@/components/common/DiscardDialog';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { Field } from '@/components/common/Field';
@@ -107,7 +108,7 @@ export function EventForm({ event }: { event: EventResponse | null }): ReactElem
           />
         )}
         <Field label="Kind">
-          <View style={styles.chips}>
+          <ChipGroup>
             {KINDS.map((value) => (
               <Chip
                 key={value}
@@ -116,7 +117,7 @@ export function EventForm({ event }: { event: EventResponse | null }): ReactElem
                 onPress={() => kind.onChange(value)}
               />
             ))}
-          </View>
+          </ChipGroup>
         </Field>
         <TextField
           label="Title"
@@ -182,6 +183,5 @@ export function EventForm({ event }: { event: EventResponse | null }): ReactElem
 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   removePin: { alignSelf: 'flex-end', marginBottom: -spacing.sm },
 });

@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import { IconBadge } from '@/components/common/IconBadge';
 import { Tag } from '@/components/common/Tag';
 import { Touchable } from '@/components/common/Touchable';
-import { colors, spacing, type Tone } from '@/theme';
+import { spacing, type Tone } from '@/theme';
 
 /** Two cards fit side by side at 320 px; larger text widens them onto rows of their own. */
 const CARD_BASIS = 130;
@@ -44,9 +45,7 @@ export function AdminLinkCard({
         </View>
         <View>
           <AppText variant="cardTitle">{title}</AppText>
-          <AppText variant="caption" color={colors.textSecondary}>
-            {subtitle}
-          </AppText>
+          <Caption>{subtitle}</Caption>
         </View>
       </Card>
     </Touchable>

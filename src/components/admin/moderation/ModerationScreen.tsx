@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { EmptyState } from '@/components/common/EmptyState';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { useModerationQueue, type ModerationKind } from '@/hooks/community/useModeration';
-import { colors, sizes, spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import { ModerationCard } from './ModerationCard';
 
@@ -51,13 +51,7 @@ export function ModerationScreen(): ReactElement {
         offlineMessage="This is the queue as you last loaded it."
         // Rows are recycled, and an open dialog must not pass to another post or comment.
         renderItem={(content) => <ModerationCard key={content.id} kind={kind} content={content} />}
-        header={
-          items.length > 0 && (
-            <AppText variant="caption" color={colors.textSecondary} style={styles.section}>
-              {explanation}
-            </AppText>
-          )
-        }
+        header={items.length > 0 && <Caption style={styles.section}>{explanation}</Caption>}
         emptyState={<EmptyState illustration="dolphin" title={emptyTitle} message={emptyMessage} />}
       />
     </Screen>

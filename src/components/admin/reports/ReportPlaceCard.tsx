@@ -8,7 +8,7 @@ import { FullScreenModal } from '@/components/common/FullScreenModal';
 import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
 import { PinMap } from '@/components/common/PinMap';
-import { useCopyText } from '@/hooks/reports/useCopyText';
+import { useCopyText } from '@/hooks/useCopyText';
 import { useAdapters } from '@/hooks/useServices';
 import { useMapZones } from '@/hooks/zones/useMapZones';
 import { createBoundsAround, formatCoordinates, type Coordinates } from '@/lib/coordinates';

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import { Tag } from '@/components/common/Tag';
 import { Touchable } from '@/components/common/Touchable';
@@ -25,19 +26,10 @@ export function ReportQueueCard({ report }: { report: AdminReport }): ReactEleme
         {description !== '' && <AppText numberOfLines={2}>{description}</AppText>}
         <View style={styles.place}>
           <MapPinIcon size={16} color={colors.textSecondary} />
-          <AppText
-            variant="caption"
-            color={colors.textSecondary}
-            numberOfLines={1}
-            style={styles.placeName}
-          >
+          <Caption numberOfLines={1} style={styles.placeName}>
             {zoneName ?? formatCoordinates(report)}
-          </AppText>
-          {photoKeys.length > 0 && (
-            <AppText variant="caption" color={colors.textSecondary}>
-              {formatCount(photoKeys.length, 'photo')}
-            </AppText>
-          )}
+          </Caption>
+          {photoKeys.length > 0 && <Caption>{formatCount(photoKeys.length, 'photo')}</Caption>}
         </View>
         <View style={styles.tags}>
           <Tag label={REPORT_STATUS_LABELS[status]} {...STATUS_APPEARANCES[status]} />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import { IdentityBanner } from '@/components/reports/IdentityBanner';
 import { formatLongDate, formatTime } from '@/lib/formatting';
@@ -55,13 +56,7 @@ export function StoredFieldsCard({ report }: { report: AdminReport }): ReactElem
             role="listitem"
             style={[styles.field, hasTwoColumns && styles.row, index > 0 && styles.divided]}
           >
-            <AppText
-              variant="caption"
-              color={colors.textSecondary}
-              style={hasTwoColumns && styles.label}
-            >
-              {label}
-            </AppText>
+            <Caption style={hasTwoColumns && styles.label}>{label}</Caption>
             <AppText selectable variant="caption" style={hasTwoColumns && styles.value}>
               {value || 'None'}
             </AppText>

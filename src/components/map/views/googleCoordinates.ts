@@ -1,6 +1,6 @@
 import type { Camera, LatLng, Region } from 'react-native-maps';
 
-import type { Coordinates } from '@/lib/coordinates';
+import { wrapLongitude, type Coordinates } from '@/lib/coordinates';
 import {
   fitViewport,
   getViewportBounds,
@@ -38,9 +38,9 @@ export function convertFromRegion(region: Region, size: Size): Viewport {
   const halfHeight = region.latitudeDelta / 2;
   return fitViewport(
     [
-      ((region.longitude - halfWidth + 540) % 360) - 180,
+      wrapLongitude(region.longitude - halfWidth),
       region.latitude - halfHeight,
-      ((region.longitude + halfWidth + 540) % 360) - 180,
+      wrapLongitude(region.longitude + halfWidth),
       region.latitude + halfHeight,
     ],
     size,

@@ -1,9 +1,9 @@
-import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { extent, sort } from 'd3-array';
 
 import type { Coordinates } from '@/lib/coordinates';
 import { projectVisiblePolygons, traceSplitOutline, type ScreenPolygon } from '@/lib/mapShapes';
 import type { Point, Viewport } from '@/lib/mapViewport';
+import { coversPoint } from '@/lib/zoneGeometry';
 import type { MapViewProps, MapZone } from '@/services/device/mapView';
 import { zoneColors } from '@/theme';
 
@@ -57,14 +57,12 @@ export function selectVisibleZones(zones: readonly MapZone[], viewport: Viewport
 
 function findTopZone(
   visibleZones: readonly VisibleZone[],
-  { lat, lng }: Coordinates,
+  coordinates: Coordinates,
 ): MapZone | undefined {
   return visibleZones
     .map(({ zone }) => zone)
     .reverse()
-    .find((zone) =>
-      booleanPointInPolygon([lng, lat], { type: 'MultiPolygon', coordinates: zone.polygons }),
-    );
+    .find((zone) => coversPoint(zone.polygons, coordinates));
 }
 
 /** A tap places the pin if the map has a movable one, and otherwise presses the top zone. */

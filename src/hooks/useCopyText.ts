@@ -1,4 +1,4 @@
-import { useServices } from '../useServices';
+import { useServices } from './useServices';
 
 /** Returns a function that copies `text` and shows `successMessage` or the failure in a toast. */
 export function useCopyText(): (text: string, successMessage: string) => void {

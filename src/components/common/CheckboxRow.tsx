@@ -2,9 +2,10 @@ import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
-import { Touchable } from '@/components/common/Touchable';
-import { colors, sizes, spacing, tones } from '@/theme';
+import { AppText } from './AppText';
+import { inputFrameStyles } from './inputFrameStyles';
+import { Touchable } from './Touchable';
+import { colors, sizes, spacing } from '@/theme';
 
 interface CheckboxRowProps {
   label: string;
@@ -27,7 +28,9 @@ export function CheckboxRow({
       onPress={() => onChange(!isChecked)}
       style={styles.row}
     >
-      <View style={[styles.box, isInvalid && styles.invalid, isChecked && styles.checked]}>
+      <View
+        style={[styles.box, isInvalid && inputFrameStyles.invalid, isChecked && styles.checked]}
+      >
         {isChecked && <CheckIcon size={18} color={colors.onPrimary} weight="bold" />}
       </View>
       <AppText style={styles.label}>{label}</AppText>
@@ -51,7 +54,6 @@ const styles = StyleSheet.create({
     borderColor: colors.switchTrack,
     borderRadius: 9,
   },
-  invalid: { borderColor: tones.danger.foreground },
   checked: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { useServices } from '../useServices';
+import { useServices } from './useServices';
 
 /** Asks for the permission while the system allows that, and otherwise opens the right setting. */
 export function useEnableLocation(): () => void {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
-import { Touchable } from '@/components/common/Touchable';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 import { spacing, tones } from '@/theme';
 
 interface TextLinkProps {

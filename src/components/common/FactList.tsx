@@ -2,8 +2,8 @@ import type { Icon } from 'phosphor-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
-import { IconBadge } from '@/components/common/IconBadge';
+import { AppText } from './AppText';
+import { IconBadge } from './IconBadge';
 import { colors, spacing, type Tone } from '@/theme';
 
 export interface Fact {
