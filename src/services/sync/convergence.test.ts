@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createTestPhone } from '../../../tests/support/createTestPhone';
 import { createEntryContent } from '../../../tests/support/diary';
