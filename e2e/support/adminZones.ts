@@ -10,7 +10,7 @@ import { expect, test as base, type Phone } from '.';
 /** Off New Zealand, where no other test's phone goes. */
 export const REMOTE_BOUNDS: Bounds = [175.1, -36.9, 175.2, -36.8];
 
-export interface ZoneFile {
+interface ZoneFile {
   name: string;
   mimeType: string;
   buffer: Buffer;

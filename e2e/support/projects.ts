@@ -7,7 +7,7 @@ import type { AdminProject, ProjectFieldRequest } from '@/services/api/generated
 
 import type { Account, Phone } from '.';
 
-export const RECORD_ANSWERS = { temperature: '-1,5', visibility: 'Murky', note: '=1+1' };
+const RECORD_ANSWERS = { temperature: '-1,5', visibility: 'Murky', note: '=1+1' };
 
 /** Unique, because tests share one database. */
 export function createProjectName(subject = 'Harbour Seal Count'): string {

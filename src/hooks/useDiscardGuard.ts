@@ -13,26 +13,26 @@ export interface DiscardGuard {
 /** Holds the close button, the back button and the back gesture until `DiscardDialog` is answered. */
 export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
   const navigation = useNavigation();
-  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
   const isExitAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedInput, ({ data: { action } }) => {
     if (isExitAllowed.current) {
       navigation.dispatch(action);
     } else {
-      setHeldAction(action);
+      setPendingAction(action);
     }
   });
 
   return {
-    isAsking: heldAction !== null,
+    isAsking: pendingAction !== null,
     confirmExit: () => {
-      setHeldAction(null);
-      if (heldAction) {
-        navigation.dispatch(heldAction);
+      setPendingAction(null);
+      if (pendingAction) {
+        navigation.dispatch(pendingAction);
       }
     },
-    cancelExit: () => setHeldAction(null),
+    cancelExit: () => setPendingAction(null),
     allowExit: () => {
       isExitAllowed.current = true;
     },

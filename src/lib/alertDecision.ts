@@ -22,7 +22,7 @@ export type AlertState = z.infer<typeof alertStateSchema>;
 export const INITIAL_ALERT_STATE: AlertState = { insideZoneIds: [], fixTime: 0, alertTimes: {} };
 
 /** The zones that cover one fix. */
-export interface ZoneObservation {
+interface ZoneObservation {
   fixTime: number;
   zones: readonly Zone[];
 }

@@ -47,7 +47,7 @@ export const entryFormValuesSchema = z.object({
 export const entryDraftSchema = z.object({ values: entryFormValuesSchema, savedAt: z.number() });
 
 export type EntryFormValues = z.infer<typeof entryFormValuesSchema>;
-export type EntryDraft = z.infer<typeof entryDraftSchema>;
+type EntryDraft = z.infer<typeof entryDraftSchema>;
 export type ChoiceName = keyof typeof STANDARD_CHOICES;
 
 function findLastSaved(entries: readonly Entry[]): Entry | undefined {

@@ -10,7 +10,7 @@ import { parseNumberInput } from './numberInput';
 import type { Zone } from './zone';
 import { findClosure, findSpeciesLimits } from './zoneRules';
 
-export interface CatchAdvice {
+interface CatchAdvice {
   closure: Zone | undefined;
   /** One sentence for each limit that the catch breaks. */
   breaches: string[];

@@ -12,9 +12,9 @@ export const RSVP_MESSAGES_BY_CODE = {
   event_cancelled: 'The organiser cancelled this event.',
 };
 
-export type RsvpState = 'cancelled' | 'going' | 'started' | 'full' | 'open';
+type RsvpState = 'cancelled' | 'going' | 'started' | 'full' | 'open';
 
-export function hasEventStarted(event: EventResponse, now: Date): boolean {
+function hasEventStarted(event: EventResponse, now: Date): boolean {
   return new Date(event.startsAt) <= now;
 }
 

@@ -1,8 +1,8 @@
 import type { PositionFix } from './coordinates';
 
-export const MAX_FIX_AGE_MS = 120_000;
+const MAX_FIX_AGE_MS = 120_000;
 /** About the distance between background checks. A looser fix cannot tell a boundary's sides apart. */
-export const MAX_FIX_INACCURACY_M = 250;
+const MAX_FIX_INACCURACY_M = 250;
 
 export function isFixAccurate({ accuracyM }: PositionFix): boolean {
   return accuracyM === null || accuracyM <= MAX_FIX_INACCURACY_M;

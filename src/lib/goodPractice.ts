@@ -1,6 +1,6 @@
 import type { Species } from './species';
 
-export interface GoodPractice {
+interface GoodPractice {
   watching: string;
   handling: string;
 }

@@ -7,7 +7,7 @@ const NEARBY_RADIUS_DEGREES = 0.18;
 const ZONES_MARGIN_SHARE = 0.1;
 const WORLD_BOUNDS: Bounds = [-180, -60, 180, 70];
 
-export interface HomeView {
+interface HomeView {
   source: 'position' | 'entry' | 'zones' | 'world';
   bounds: Bounds;
 }

@@ -43,26 +43,28 @@ describe('catch per trip', () => {
 });
 
 describe('lengths', () => {
-  function summarize(entries: Partial<EntryContent>[]) {
+  function summarizeEntries(entries: Partial<EntryContent>[]) {
     return summarizeLengths(createDiaryIndex(entries).entries, 35);
   }
 
   test('the average is over measured fish', () => {
-    expect(summarize([{ count: 3, lengthCm: 40 }, { lengthCm: 60 }, { count: 9 }])).toMatchObject({
+    expect(
+      summarizeEntries([{ count: 3, lengthCm: 40 }, { lengthCm: 60 }, { count: 9 }]),
+    ).toMatchObject({
       measuredCount: 4,
       meanLengthCm: 45,
     });
   });
 
   test('a fish at the minimum is not under size', () => {
-    expect(summarize([{ lengthCm: 35 }])?.underSizeCount).toBe(0);
+    expect(summarizeEntries([{ lengthCm: 35 }])?.underSizeCount).toBe(0);
   });
 
   test.each([
     [20, false],
     [21, true],
   ])('%d of 100 fish under size are many: %s', (count, expected) => {
-    const summary = summarize([
+    const summary = summarizeEntries([
       { count, lengthCm: 30 },
       { count: 100 - count, lengthCm: 40 },
     ]);

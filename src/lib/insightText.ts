@@ -10,7 +10,7 @@ import { MIN_TREND_MONTH_COUNT, type MonthlyCount, type Trend, type TrendDirecti
 /** Which kinds of entry a species has. */
 export type RecordKind = Entry['kind'] | 'mixed';
 
-export interface TrendText {
+interface TrendText {
   title: string;
   message: string;
 }

@@ -12,12 +12,12 @@ import {
   type Viewport,
 } from './mapViewport';
 
-export interface MarkerIndex<Marker> {
+interface MarkerIndex<Marker> {
   /** The clusters of `zoom`, which is a whole number. */
   getLevel(zoom: number): Supercluster<{ marker: Marker }>;
 }
 
-export interface Cluster extends Coordinates {
+interface Cluster extends Coordinates {
   /** The zoom level and the cluster's ID within it, as `12/345`. */
   id: string;
   count: number;

@@ -10,7 +10,7 @@ import {
   type Viewport,
 } from './mapViewport';
 
-export interface GraticuleLine {
+interface GraticuleLine {
   /** A meridian's x or a parallel's y, in screen pixels. */
   offset: number;
   label: string;

@@ -62,7 +62,7 @@ function getWorldRings(polygon: Polygon): Float64Array[] {
 }
 
 /** Converts to pixels, dropping each vertex within `TOLERANCE_PX` of the last one kept. */
-function thinRing(ring: Float64Array, origin: Point, worldSize: number): Point[] {
+function simplifyRing(ring: Float64Array, origin: Point, worldSize: number): Point[] {
   const points: Point[] = [];
   let lastX = Infinity;
   let lastY = Infinity;
@@ -106,7 +106,7 @@ function clipRing(ring: Point[], { width, height }: Viewport): Point[] {
   return edges.reduce(clipRingToEdge, ring);
 }
 
-/** The parts of a MultiPolygon that are in view, thinned to the pixel scale and clipped. */
+/** The parts of a MultiPolygon that are in view, simplified to the pixel scale and clipped. */
 export function projectVisiblePolygons(polygons: Polygon[], viewport: Viewport): ScreenPolygon[] {
   const worldSize = getWorldSize(viewport);
   const viewLeft = viewport.center[0] - viewport.width / 2 / worldSize;
@@ -124,7 +124,7 @@ export function projectVisiblePolygons(polygons: Polygon[], viewport: Viewport):
     const lastCopy = Math.floor(viewRight + margin - box.left);
     for (let copy = firstCopy; copy <= lastCopy; copy += 1) {
       const [outerRing = [], ...holes] = getWorldRings(polygon).map((ring) =>
-        clipRing(thinRing(ring, [viewLeft - copy, viewTop], worldSize), viewport),
+        clipRing(simplifyRing(ring, [viewLeft - copy, viewTop], worldSize), viewport),
       );
       if (outerRing.length < 3) continue;
       visiblePolygons.push([outerRing, ...holes.filter((hole) => hole.length >= 3)]);

@@ -18,7 +18,7 @@ export interface Viewport extends Size {
 
 /** The world's width in pixels at zoom 0, as in Google Maps. */
 export const TILE_SIZE = 256;
-export const MIN_ZOOM = 1;
+const MIN_ZOOM = 1;
 export const MAX_ZOOM = 18;
 
 const MAX_LATITUDE = 85.0511;

@@ -1,7 +1,7 @@
 import { NO_ZOOM, panPhoto, zoomPhoto } from './photoZoom';
 
 const FRAME = { width: 400, height: 600 };
-const CENTRE = { x: 200, y: 300 };
+const CENTER = { x: 200, y: 300 };
 
 test('zooming keeps the point under the fingers where it is', () => {
   expect(zoomPhoto(NO_ZOOM, 2, { x: 300, y: 200 }, FRAME)).toEqual({ scale: 2, x: -100, y: 100 });
@@ -11,7 +11,7 @@ test.each([
   [0.2, 1],
   [50, 5],
 ])('a scale change of %d stops at %d', (scaleChange, expectedScale) => {
-  expect(zoomPhoto(NO_ZOOM, scaleChange, CENTRE, FRAME).scale).toBe(expectedScale);
+  expect(zoomPhoto(NO_ZOOM, scaleChange, CENTER, FRAME).scale).toBe(expectedScale);
 });
 
 test('panning stops at the edge of the photo', () => {

@@ -1,7 +1,7 @@
 import { clamp } from './clamp';
 
 /** The transform of a photo in the viewer. Offsets are in pixels from the centre of its frame. */
-export interface PhotoZoom {
+interface PhotoZoom {
   scale: number;
   x: number;
   y: number;

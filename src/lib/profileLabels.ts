@@ -21,7 +21,7 @@ export function describeProfileChanges(changes: ProfileChanges): string {
     .join(' · ');
 }
 
-export interface AlertLimitation {
+interface AlertLimitation {
   message: string;
   actionLabel: string;
   /** What to ask the system for; `null` when only Settings can grant it. */

@@ -13,7 +13,7 @@ interface IndexedSpecies {
   displayedWords: string;
 }
 
-export type SpeciesIndex = readonly IndexedSpecies[];
+type SpeciesIndex = readonly IndexedSpecies[];
 
 const WORD_BREAK_PATTERN = /[\s-]+/g;
 const MATCH_RANK_COUNT = 6;

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { PositionFix } from '@/lib/coordinates';
-import { isLocationGranted } from '@/lib/permissions';
-import type { LocationPermission, LocationProvider } from '@/services/device/location';
+import { isLocationGranted, type LocationPermission } from '@/lib/permissions';
+import type { LocationProvider } from '@/services/device/location';
 
 import type { Connectivity } from './connectivity';
 

@@ -14,7 +14,7 @@ const TOKEN_SEPARATOR = ' ';
  * Revokes the tokens of signed-out accounts, at once or when signal returns. They wait in a
  * secure storage item that no account reads, and are sent with no other request.
  */
-export interface Revocations {
+interface Revocations {
   /** Moves the session's token, if there is one, out of `tokenStore` and into the queue. */
   queueSessionToken(): Promise<void>;
   /** Never rejects. A failure is retried with the outbox's backoff. */

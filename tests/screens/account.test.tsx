@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { createStoredProject } from '../../dev/inMemoryServer/projects';
 import { createTestPhone, type TestPhone } from '../support/createTestPhone';
 import { logEntry } from '../support/diary';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 /** The entry's first attempt has failed, so it waits although the server works again. */

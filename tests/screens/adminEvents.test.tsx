@@ -2,7 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createInMemoryServer, type InMemoryServer } from '../../dev/inMemoryServer';
 import { createEvent } from '../../dev/inMemoryServer/events';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 const event = createEvent({ lat: 34.16, lng: -119.23 });

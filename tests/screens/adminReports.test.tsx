@@ -2,6 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createInMemoryServer } from '../../dev/inMemoryServer';
 import { createStoredReport } from '../../dev/inMemoryServer/reports';
+import { findAndPressButton } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 const NEW_REPORT = createStoredReport({ description: 'Diesel sheen' });
@@ -13,11 +14,6 @@ function renderAsAdmin(url: string) {
   server.reports.putReport(NEW_REPORT);
   server.reports.putReport(CLOSED_REPORT);
   return renderApp(url, { server });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(0);
 }
 
 async function chooseFilter(label: string) {
@@ -66,9 +62,9 @@ test('the queue shows a status change after going back', async () => {
   await chooseFilter('Received');
   fireEvent.press(await screen.findByText('Diesel sheen'));
 
-  await pressButton('Change status');
-  await pressButton(/^Reviewing/);
-  await pressButton('Back');
+  await findAndPressButton('Change status');
+  await findAndPressButton(/^Reviewing/);
+  await findAndPressButton('Back');
 
   expect(await screen.findByText('No report is marked as received.')).toBeOnTheScreen();
 });
@@ -77,8 +73,8 @@ test('a failed status change is shown', async () => {
   const { server } = await renderAsAdmin(`/admin/reports/${NEW_REPORT.id}`);
   server.setFault({ kind: 'serverError', route: 'PATCH /admin/reports' });
 
-  await pressButton('Change status');
-  await pressButton(/^Reviewing/);
+  await findAndPressButton('Change status');
+  await findAndPressButton(/^Reviewing/);
 
   expect(await screen.findByText(/having trouble/)).toBeOnTheScreen();
 });

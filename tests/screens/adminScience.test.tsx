@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { createInMemoryServer } from '../../dev/inMemoryServer';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 async function renderScience(server = createInMemoryServer({ role: 'admin' })) {

@@ -7,7 +7,7 @@ import { MAX_FILE_BYTES } from '@/lib/adminZoneImport';
 import { createInMemoryServer, type InMemoryServer } from '../../dev/inMemoryServer';
 import { createImportedZone, createInspection } from '../../dev/inMemoryServer/adminZones';
 import { HttpError } from '../../dev/inMemoryServer/routes';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 let server: InMemoryServer;

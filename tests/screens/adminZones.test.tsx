@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createInMemoryServer } from '../../dev/inMemoryServer';
 import { createZone } from '../../dev/inMemoryServer/zones';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 const ZONE = createZone({ rules: ['No take.', 'No anchoring.'] });

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createInMemoryServer, type InMemoryServer } from '../../dev/inMemoryServer';
 import { createComment, createPost } from '../../dev/inMemoryServer/community';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 async function renderPost() {

@@ -8,6 +8,7 @@ import { createInMemoryServer } from '../../dev/inMemoryServer';
 import { createStoredEntry } from '../../dev/inMemoryServer/entries';
 import { SPECIES } from '../../dev/inMemoryServer/species';
 import { logEntry } from '../support/diary';
+import { pressControl } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 const SEA_LION = { kind: 'sighting', speciesId: SPECIES.seaLion.id } as const;
@@ -20,11 +21,6 @@ function createServer(entries: Partial<StoredEntry>[]) {
 
 function renderDiary(entries: Partial<StoredEntry>[] = []) {
   return renderApp('/diary', { server: createServer(entries) });
-}
-
-async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(0);
 }
 
 describe('the list', () => {
@@ -61,7 +57,7 @@ describe('the list', () => {
   test('the Species tab shows each total', async () => {
     await renderDiary([{ count: 2 }, { count: 3 }]);
 
-    await press('Species', 'radio');
+    await pressControl('Species', 'radio');
 
     expect(screen.getByRole('button', { name: /^Kelp bass, 5 in total/ })).toBeOnTheScreen();
   });
@@ -71,8 +67,8 @@ describe('filters', () => {
   test('the type filter hides the other kind', async () => {
     await renderDiary([{}, SEA_LION]);
 
-    await press('Type');
-    await press('Sightings');
+    await pressControl('Type');
+    await pressControl('Sightings');
 
     expect(screen.getByTestId('entry-row')).toHaveTextContent(/California sea lion/);
   });
@@ -81,10 +77,10 @@ describe('filters', () => {
     const date = subDays(new Date(), 40);
     const { standIns } = await renderDiary([{}, { ...SEA_LION, observedAt: date.toISOString() }]);
 
-    await press('Dates');
-    await press(/^To(?!day)/);
+    await pressControl('Dates');
+    await pressControl(/^To(?!day)/);
     act(() => standIns.datePicker.getProps().onConfirm(date));
-    await press('Show these dates');
+    await pressControl('Show these dates');
 
     expect(screen.getByTestId('entry-row')).toHaveTextContent(/California sea lion/);
   });
@@ -92,7 +88,7 @@ describe('filters', () => {
   test('a search without a match does not call the diary empty', async () => {
     await renderDiary([{}]);
 
-    await press('Search');
+    await pressControl('Search');
     fireEvent.changeText(screen.getByLabelText('Search your diary'), 'narwhal');
 
     expect(screen.getByText('No entries match')).toBeOnTheScreen();
@@ -101,9 +97,9 @@ describe('filters', () => {
 
   test('a new entry is shown whatever tab and filter were left', async () => {
     const phone = await renderDiary([SEA_LION]);
-    await press('Type');
-    await press('Sightings');
-    await press('Species', 'radio');
+    await pressControl('Type');
+    await pressControl('Sightings');
+    await pressControl('Species', 'radio');
 
     await act(() => logEntry(phone));
 
@@ -114,8 +110,8 @@ describe('filters', () => {
   test('an edit keeps the filter', async () => {
     const id = crypto.randomUUID();
     const phone = await renderDiary([{}, { ...SEA_LION, id }]);
-    await press('Type');
-    await press('Sightings');
+    await pressControl('Type');
+    await pressControl('Sightings');
 
     await act(() => logEntry(phone, { ...SEA_LION, id, count: 9 }));
 
@@ -177,7 +173,7 @@ describe('restoring', () => {
     await renderApp('/diary', { server });
     server.setFault(null);
 
-    await press('Try now');
+    await pressControl('Try now');
 
     expect(screen.getByTestId('entry-row')).toHaveTextContent(/Kelp bass/);
   });
@@ -200,7 +196,7 @@ describe('unsent entries', () => {
     expect(within(screen.getByTestId('entry-row')).getByText('failed')).toBeOnTheScreen();
     phone.server.setFault(null);
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(within(screen.getByTestId('entry-row')).getByText('synced')).toBeOnTheScreen();
     expect(screen.queryByText('1 entry didn’t sync')).toBeNull();
@@ -224,15 +220,15 @@ describe('matching free text', () => {
       { speciesId: null, speciesText: 'calico' },
       { speciesId: null, speciesText: 'Blue fish' },
     ]);
-    await press('Match Calico to a species');
-    await press('Kelp bass');
+    await pressControl('Match Calico to a species');
+    await pressControl('Kelp bass');
     return phone;
   }
 
   test('matches every entry with that text, and no other', async () => {
     const { server } = await chooseKelpBass();
 
-    await press('Match 2 entries');
+    await pressControl('Match 2 entries');
 
     expect(server.entries.listEntries()).toMatchObject([
       { speciesText: 'Blue fish' },
@@ -245,7 +241,7 @@ describe('matching free text', () => {
     const { standIns } = await chooseKelpBass();
     standIns.storage.failingWrites = true;
 
-    await press('Match 2 entries');
+    await pressControl('Match 2 entries');
 
     expect(screen.getByText(/^Couldn’t save on your phone/)).toBeOnTheScreen();
   });

@@ -1,14 +1,9 @@
 import { act, screen } from 'expo-router/testing-library';
 
 import { createTestPhone } from '../support/createTestPhone';
-import {
-  listEntries,
-  openSavedEntry,
-  pressControl,
-  restartApp,
-  typeText,
-} from '../support/entryScreen';
-import { renderApp } from '../support/renderApp';
+import { listEntries, openSavedEntry } from '../support/entryScreen';
+import { pressControl, typeText } from '../support/interactions';
+import { renderApp, restartApp } from '../support/renderApp';
 
 test('an edit replaces the entry', async () => {
   const phone = await openSavedEntry();

@@ -5,14 +5,9 @@ import { createStoredEntry } from '../../dev/inMemoryServer/entries';
 import { SPECIES } from '../../dev/inMemoryServer/species';
 import { createZone } from '../../dev/inMemoryServer/zones';
 import { POSITIONS } from '../../dev/positions';
-import {
-  KELP_BASS_FORM_URL,
-  listEntries,
-  pressControl,
-  restartApp,
-  typeText,
-} from '../support/entryScreen';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { KELP_BASS_FORM_URL, listEntries } from '../support/entryScreen';
+import { pressControl, typeText } from '../support/interactions';
+import { advanceTime, renderApp, restartApp } from '../support/renderApp';
 
 describe('saving', () => {
   test('a species logged before needs only its chip and Save', async () => {

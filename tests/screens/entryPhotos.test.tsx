@@ -2,8 +2,9 @@ import { act, screen } from 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { SAMPLE_PHOTO } from '../../dev/standIns/pickers';
-import { KELP_BASS_FORM_URL, pressControl, restartApp } from '../support/entryScreen';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { KELP_BASS_FORM_URL } from '../support/entryScreen';
+import { pressControl } from '../support/interactions';
+import { advanceTime, renderApp, restartApp } from '../support/renderApp';
 
 /** Opens the camera in the entry form, and leaves the pick running. */
 async function startPick() {

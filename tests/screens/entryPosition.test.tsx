@@ -4,7 +4,8 @@ import { act, screen } from 'expo-router/testing-library';
 import { MAX_FORM_FIX_AGE_MS } from '@/lib/formLocation';
 
 import type { TestPhone } from '../support/createTestPhone';
-import { KELP_BASS_FORM_URL, listEntries, pressControl, typeText } from '../support/entryScreen';
+import { KELP_BASS_FORM_URL, listEntries } from '../support/entryScreen';
+import { pressControl, typeText } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 const PIN = { lat: 33.9, lng: -119.7 };

@@ -6,7 +6,7 @@ import type { EventResponse } from '@/services/api/generated';
 import { createInMemoryServer } from '../../dev/inMemoryServer';
 import { createEvent } from '../../dev/inMemoryServer/events';
 import type { TestPhone } from '../support/createTestPhone';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 async function renderWithEvents(url: string, events: EventResponse[]): Promise<TestPhone> {

@@ -6,7 +6,7 @@ import type { PostResponse } from '@/services/api/generated';
 import { createInMemoryServer } from '../../dev/inMemoryServer';
 import { createComment, createPost } from '../../dev/inMemoryServer/community';
 import type { TestPhone } from '../support/createTestPhone';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 async function renderFeed({ isOwnPost = false } = {}): Promise<TestPhone & { post: PostResponse }> {

@@ -1,5 +1,5 @@
 import { setDate, subMonths } from 'date-fns';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { GOOD_PRACTICE } from '@/lib/goodPractice';
 import type { StoredEntry } from '@/services/api/generated';
@@ -9,6 +9,7 @@ import { createStoredEntry } from '../../dev/inMemoryServer/entries';
 import { SPECIES } from '../../dev/inMemoryServer/species';
 import { createZone } from '../../dev/inMemoryServer/zones';
 import { POSITIONS } from '../../dev/positions';
+import { pressControl } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 const IN_ZONE = { lat: POSITIONS.noTake.lat, lng: POSITIONS.noTake.lng };
@@ -38,11 +39,6 @@ async function renderInsight(
     server,
     arrange: ({ location }) => location.setPosition(isInZone ? IN_ZONE : POSITIONS.outsideZones),
   });
-  await advanceTime(0);
-}
-
-async function press(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
   await advanceTime(0);
 }
 
@@ -106,7 +102,7 @@ test('good practice follows the species group', async () => {
 test('"See in diary" lists only this species', async () => {
   await renderInsight([{}, { speciesId: SPECIES.lingcod.id }]);
 
-  await press(/See in diary/);
+  await pressControl(/See in diary/);
 
   expect(screen.getByTestId('entry-row')).toHaveTextContent(/Kelp bass/);
 });
@@ -114,9 +110,9 @@ test('"See in diary" lists only this species', async () => {
 test('matching free text moves on to the matched species', async () => {
   await renderInsight([{ speciesId: null, speciesText: 'Calico' }], { speciesKey: 'text-calico' });
 
-  await press('Match');
-  await press('Kelp bass');
-  await press('Match 1 entry');
+  await pressControl('Match');
+  await pressControl('Kelp bass');
+  await pressControl('Match 1 entry');
 
   expect(screen.getByText('Paralabrax clathratus')).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { createInMemoryServer } from '../../dev/inMemoryServer';
 import { createComment, createPost } from '../../dev/inMemoryServer/community';
 import type { TestPhone } from '../support/createTestPhone';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 const post = createPost();

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { createInMemoryServer } from '../../dev/inMemoryServer';
 import type { StandIns } from '../../dev/standIns';
 import { createTestPhone, type TestPhone } from '../support/createTestPhone';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { signInWithEmail } from '../support/session';
 

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { createInMemoryServer } from '../../dev/inMemoryServer';
 import { HttpError } from '../../dev/inMemoryServer/routes';
 import { OPERATOR } from '../../dev/inMemoryServer/users';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 async function pressSwitch(name: string): Promise<void> {

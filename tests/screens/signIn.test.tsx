@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { FIXED_CODE } from '../../dev/inMemoryServer/auth';
 import type { TestPhone } from '../support/createTestPhone';
-import { pressButton } from '../support/pressButton';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { pressButton } from '../support/interactions';
+import { advanceTime, renderApp, restartApp } from '../support/renderApp';
 import { expireSession } from '../support/session';
 
 async function openCodeStep(): Promise<TestPhone> {
@@ -16,12 +16,6 @@ async function openCodeStep(): Promise<TestPhone> {
 async function enterCode(code: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText('6-digit code'), code);
   await advanceTime(100);
-}
-
-async function restartApp(phone: TestPhone): Promise<void> {
-  screen.unmount();
-  await phone.restart();
-  await renderApp('/', { phone });
 }
 
 test('an invalid email is marked and not sent', async () => {
@@ -109,7 +103,7 @@ test('a code that has expired is not resumed', async () => {
   const phone = await openCodeStep();
   jest.setSystemTime(Date.now() + 11 * 60_000);
 
-  await restartApp(phone);
+  await restartApp(phone, '/');
 
   expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { act, renderRouter } from 'expo-router/testing-library';
+import { act, renderRouter, screen } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/AppProviders';
 
@@ -24,4 +24,12 @@ export async function renderApp(url: string, options: RenderAppOptions = {}): Pr
 /** Runs the timers and promises that are due within `durationMs`, and the renders they cause. */
 export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Kills the app, lets `downtimeMs` pass, and opens it again at `url`. */
+export async function restartApp(phone: TestPhone, url: string, downtimeMs = 0): Promise<void> {
+  screen.unmount();
+  jest.setSystemTime(Date.now() + downtimeMs);
+  await phone.restart();
+  await renderApp(url, { phone });
 }

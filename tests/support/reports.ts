@@ -1,4 +1,5 @@
 import type { ReportContent } from '@/lib/report';
+import { formatRefCode } from '@/lib/reportCode';
 
 import type { TestPhone } from './createTestPhone';
 
@@ -28,4 +29,9 @@ export async function reachReportLimit(phone: TestPhone): Promise<void> {
   for (let count = 0; count < 5; count += 1) {
     await queueAndSyncReport(phone);
   }
+}
+
+/** The code of the server's first report, as the screens show it. */
+export function getFormattedCode({ server }: TestPhone): string {
+  return formatRefCode(server.reports.listReports()[0]?.refCode ?? '');
 }

@@ -14,7 +14,7 @@ import type { SpeciesById } from '@/lib/species';
 import type { UnsentRecord } from '@/stores/account/unsentRecords';
 import { spacing, tones } from '@/theme';
 
-import { summariseRecord } from './unsentRecordSummary';
+import { summarizeRecord } from './unsentRecordSummary';
 
 const RETRYING_MESSAGE = 'Shoalbook had trouble receiving it. We’ll keep trying.';
 
@@ -28,7 +28,7 @@ export function UnsentRecordCard({ item, speciesById }: UnsentRecordCardProps): 
   const { toasts } = useServices();
   const { channelName, record, delivery } = item;
   const syncState = useSyncState(record);
-  const { path, problem, ...row } = summariseRecord(item, speciesById);
+  const { path, problem, ...row } = summarizeRecord(item, speciesById);
   const message = problem ?? (delivery.failureCount > 0 ? RETRYING_MESSAGE : null);
   const isPostponed = delivery.state === 'local' && delivery.refusal !== null;
   const retryRecord = channelName === 'reports' ? reports.retryReport : outbox.retryRecord;

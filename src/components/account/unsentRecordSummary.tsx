@@ -27,7 +27,7 @@ interface RecordSummary {
   problem: string | null;
 }
 
-function summariseEntry(entry: DiaryRecord, speciesById: SpeciesById): RecordSummary {
+function summarizeEntry(entry: DiaryRecord, speciesById: SpeciesById): RecordSummary {
   const problem = describeDeliveryProblem(entry.delivery);
   if (entry.deleted) {
     return {
@@ -49,7 +49,7 @@ function summariseEntry(entry: DiaryRecord, speciesById: SpeciesById): RecordSum
 }
 
 /** Shows nothing of what the report says. */
-function summariseReport(report: UnsentReport): RecordSummary {
+function summarizeReport(report: UnsentReport): RecordSummary {
   const state = report.delivery ? getUnsentReportState(report.delivery, false) : 'queued';
   const { title, message } = describeUnsentReport(report, state);
   return {
@@ -61,7 +61,7 @@ function summariseReport(report: UnsentReport): RecordSummary {
   };
 }
 
-function summariseProjectRecord(record: ProjectRecord): RecordSummary {
+function summarizeProjectRecord(record: ProjectRecord): RecordSummary {
   return {
     title: record.projectName,
     subtitle: `Record · ${formatDayAndTime(new Date(record.recordedAt))}`,
@@ -72,16 +72,16 @@ function summariseProjectRecord(record: ProjectRecord): RecordSummary {
 }
 
 /** `channelName` determines the type of `record`. */
-export function summariseRecord(
+export function summarizeRecord(
   { channelName, record }: UnsentRecord,
   speciesById: SpeciesById,
 ): RecordSummary {
   switch (channelName) {
     case 'entries':
-      return summariseEntry(record as DiaryRecord, speciesById);
+      return summarizeEntry(record as DiaryRecord, speciesById);
     case 'reports':
-      return summariseReport(record as UnsentReport);
+      return summarizeReport(record as UnsentReport);
     case 'projectRecords':
-      return summariseProjectRecord(record as ProjectRecord);
+      return summarizeProjectRecord(record as ProjectRecord);
   }
 }

@@ -8,7 +8,7 @@ import { BottomSheet } from './BottomSheet';
 import { ListRow, type ListRowProps } from './ListRow';
 import type { Option } from './SegmentedControl';
 
-export type SheetOption<Value extends string> = Option<Value> &
+type SheetOption<Value extends string> = Option<Value> &
   Pick<ListRowProps, 'subtitle' | 'tone' | 'leading'>;
 
 interface OptionSheetProps<Value extends string> {

@@ -6,7 +6,7 @@ import { radii, spacing, tones, type Tone } from '@/theme';
 
 import { AppText } from './AppText';
 
-export interface TagProps {
+interface TagProps {
   label: string;
   tone: Tone;
   icon?: Icon;

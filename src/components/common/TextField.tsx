@@ -86,7 +86,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.sm,
-
     backgroundColor: colors.surface,
   },
   input: {

@@ -74,7 +74,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingTop: 13,
     paddingBottom: 13,
-
     color: colors.text,
     outlineColor: colors.borderFocused,
   },

@@ -17,8 +17,8 @@ function clampDate(date: Date, { minimumDate, maximumDate }: DatePickerProps): D
 /** Android has no combined picker, so `datetime` chains two dialogs. */
 function AndroidDatePicker(props: DatePickerProps): null {
   // The time dialog ignores minimumDate and maximumDate.
-  const confirm = useEffectEvent((date: Date) => props.onConfirm(clampDate(date, props)));
-  const cancel = useEffectEvent(() => props.onCancel());
+  const confirmDate = useEffectEvent((date: Date) => props.onConfirm(clampDate(date, props)));
+  const cancelPicker = useEffectEvent(() => props.onCancel());
   const [{ mode, value, minimumDate, maximumDate }] = useState(props);
 
   useEffect(() => {
@@ -32,10 +32,10 @@ function AndroidDatePicker(props: DatePickerProps): null {
         maximumDate,
         onValueChange(_event, date) {
           if (dialog === 'date' && mode === 'datetime') openDialog('time', date);
-          else confirm(date);
+          else confirmDate(date);
         },
         onDismiss() {
-          if (isMounted) cancel();
+          if (isMounted) cancelPicker();
         },
       });
     }

@@ -34,11 +34,14 @@ function Counter({ count, noun }: { count: number; noun: string }): ReactElement
   );
 }
 
-/** Shrinks to the room that the counts leave. */
+/** Shrinks to the width that the counts leave. */
 function Whale(): ReactElement {
   const [width, setWidth] = useState(MAX_WHALE_SIZE);
   return (
-    <View style={styles.whaleRoom} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View
+      style={styles.whaleContainer}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
       <View style={styles.whale}>
         <Illustration name="whale" size={Math.min(width, MAX_WHALE_SIZE)} />
       </View>
@@ -107,7 +110,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  whaleRoom: { flex: 1, pointerEvents: 'none' },
+  whaleContainer: { flex: 1, pointerEvents: 'none' },
   whale: { position: 'absolute', right: 0, bottom: -spacing.lg },
   spacer: { height: spacing.xl },
 });

@@ -14,7 +14,7 @@ function FailedNotice({ entryCount }: { entryCount: number }): ReactElement {
   const isOnline = useIsOnline();
   const [attempt, setAttempt] = useState<'none' | 'running' | 'failed'>('none');
 
-  async function retry(): Promise<void> {
+  async function retrySync(): Promise<void> {
     setAttempt('running');
     await outbox.syncAllRecords();
     setAttempt('failed');
@@ -33,7 +33,7 @@ function FailedNotice({ entryCount }: { entryCount: number }): ReactElement {
       icon={WarningCircleIcon}
       title={`${formatCount(entryCount, 'entry', 'entries')} didn’t sync`}
       message={messages[attempt]}
-      action={attempt === 'running' ? undefined : { label: 'Retry', onPress: retry }}
+      action={attempt === 'running' ? undefined : { label: 'Retry', onPress: retrySync }}
     />
   );
 }

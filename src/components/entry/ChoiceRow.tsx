@@ -64,7 +64,7 @@ function ChoiceList({
 }: ChoiceRowProps & { onDone: () => void }): ReactElement {
   const { diary } = useAccount();
   const [choices] = useState(() => listChoices(name, diary.listEntries()));
-  const [ownWords, setOwnWords] = useState(choices.includes(value) ? '' : value);
+  const [customText, setCustomText] = useState(choices.includes(value) ? '' : value);
 
   function selectChoice(choice: string): void {
     onChange(choice);
@@ -88,9 +88,9 @@ function ChoiceList({
         placeholder={APPEARANCES[name].example}
         maxLength={MAX_CHOICE_LENGTH}
         returnKeyType="done"
-        value={ownWords}
+        value={customText}
         onChangeText={(text) => {
-          setOwnWords(text);
+          setCustomText(text);
           onChange(text);
         }}
         onSubmitEditing={onDone}

@@ -60,8 +60,8 @@ function describeMinimumSource(minimum: MinimumLength | null): string {
   if (!minimum) {
     return 'Shoalbook knows no legal minimum here, so check the local rules.';
   }
-  const place = minimum.source === 'currentZone' ? 'you are now' : 'you last caught it';
-  return `Minimum for ${minimum.zoneName}, where ${place}.`;
+  const sourceText = minimum.source === 'currentZone' ? 'you are now' : 'you last caught it';
+  return `Minimum for ${minimum.zoneName}, where ${sourceText}.`;
 }
 
 export function LengthCard({ lengths, minimum }: LengthCardProps): ReactElement {

@@ -27,7 +27,7 @@ const BUTTON_ROW_HEIGHT = spacing.md + sizes.button;
 export function HomeMapScreen(): ReactElement {
   const { MapView } = useAdapters();
   const { fix } = usePosition();
-  const { mapRef, initialBounds, stopAutomaticMoves, recentre } = useHomeCamera();
+  const { mapRef, initialBounds, stopAutomaticMoves, centerOnPosition } = useHomeCamera();
   const [visibleBounds, setVisibleBounds] = useState(initialBounds);
   const zones = useMapZones(visibleBounds);
   const markers = useEntryMarkers();
@@ -71,12 +71,12 @@ export function HomeMapScreen(): ReactElement {
           variant="raised"
           onPress={() => setIsLegendOpen(true)}
         />
-        {recentre && (
+        {centerOnPosition && (
           <IconButton
             icon={CrosshairIcon}
             label="Go to my position"
             variant="raised"
-            onPress={recentre}
+            onPress={centerOnPosition}
           />
         )}
       </View>

@@ -5,7 +5,7 @@ import { useAccount } from '@/hooks/useAccount';
 import type { ProfileChanges } from '@/lib/profile';
 import { createUnsentRecordsView, type UnsentRecord } from '@/stores/account/unsentRecords';
 
-export interface UnsentWork {
+interface UnsentWork {
   records: readonly UnsentRecord[];
   profileChanges: ProfileChanges | null;
   /** All profile changes count as one item. */

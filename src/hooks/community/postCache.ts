@@ -6,7 +6,7 @@ import { fetchPost, fetchPostPage } from '@/services/api/community';
 import type { PostResponse } from '@/services/api/generated';
 import type { Account } from '@/stores/account/openAccount';
 
-export type FeedData = InfiniteData<FeedPage, string | undefined>;
+type FeedData = InfiniteData<FeedPage, string | undefined>;
 
 export const FEED_KEY = ['feed'];
 export const POSTS_KEY = ['posts'];

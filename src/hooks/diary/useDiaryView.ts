@@ -15,7 +15,7 @@ export interface DiaryView {
   scrollTarget: { entryId: string | null } | null;
 }
 
-export type UpdateDiaryView = (changes: Partial<DiaryView>) => void;
+type UpdateDiaryView = (changes: Partial<DiaryView>) => void;
 
 const INITIAL_VIEW: DiaryView = {
   tab: 'entries',

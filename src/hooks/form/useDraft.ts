@@ -5,7 +5,7 @@ import type { Photo } from '@/lib/photo';
 
 import { useAccount } from '../useAccount';
 
-export interface Draft<Values> {
+interface Draft<Values> {
   /** What the form held when the app was last killed, read once at mount. */
   restoredValues: Values | undefined;
   /** Call on each change, with `null` when nothing is worth keeping. `photos` are in `values`. */

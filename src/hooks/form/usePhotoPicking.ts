@@ -17,7 +17,7 @@ interface PhotoPickingOptions {
   onBusyChange?: (isBusy: boolean) => void;
 }
 
-export interface PhotoPicking {
+interface PhotoPicking {
   isBusy: boolean;
   problem: 'cameraDenied' | 'storageFull' | 'unreadable' | null;
   pickPhotos(source: PhotoSource): Promise<void>;

@@ -5,7 +5,7 @@ import { isNullIsland, parseDegrees, type FormLocation } from '@/lib/formLocatio
 
 type Axis = keyof Coordinates;
 
-export interface PinInput {
+interface PinInput {
   /** `null` while the typed coordinates are incomplete or invalid. */
   pin: FormLocation | null;
   texts: Record<Axis, string>;

@@ -17,7 +17,7 @@ import {
 import { useEntries } from '../useEntries';
 import { useSpeciesById, useSpeciesList } from '../useSpecies';
 
-export interface SpeciesResult {
+interface SpeciesResult {
   key: string;
   reference: SpeciesReference;
   label: SpeciesLabel;

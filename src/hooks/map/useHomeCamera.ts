@@ -14,7 +14,7 @@ interface HomeCamera {
   /** Call when the user touches the map, which from then on moves only when asked. */
   stopAutomaticMoves(): void;
   /** `null` without a position. */
-  recentre: (() => void) | null;
+  centerOnPosition: (() => void) | null;
 }
 
 /** Moves to a better first view as the zones, the diary and the position arrive. */
@@ -38,6 +38,6 @@ export function useHomeCamera(): HomeCamera {
     stopAutomaticMoves: () => {
       isAutomatic.current = false;
     },
-    recentre: fix && (() => mapRef.current?.fitBounds(createNearbyBounds(fix))),
+    centerOnPosition: fix && (() => mapRef.current?.fitBounds(createNearbyBounds(fix))),
   };
 }

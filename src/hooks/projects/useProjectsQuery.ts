@@ -9,7 +9,7 @@ import type { Project } from '@/lib/project';
 const OFFLINE_ERROR = new ApiError('unreachable', 'unreachable', 'The phone has no connection');
 const EXPIRED_ERROR = new ApiError('unauthorized', 'invalid_token', 'The session has expired');
 
-export interface ProjectsQuery {
+interface ProjectsQuery {
   /** `undefined` until the projects have been fetched once. */
   data: readonly Project[] | undefined;
   error: Error | null;

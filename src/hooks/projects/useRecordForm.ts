@@ -14,7 +14,7 @@ import {
   type RecordInput,
 } from '@/lib/projectForm';
 
-export interface RecordForm {
+interface RecordForm {
   /** The record's ID, with the form version of the stored draft if there is one. */
   draft: RecordDraft;
   form: UseFormReturn<RecordInput>;

@@ -27,8 +27,8 @@ export function useZoneSurroundings(zone: Zone, tappedSpot: Coordinates | null):
   const [west, south, east, north] = zone.bbox;
   const zonesAtUser = useZonesAtUser();
   const zonesAtTap = useZonesAt(tappedSpot);
-  const zonesAtCentre = useZonesAt({ lat: (south + north) / 2, lng: (west + east) / 2 });
-  const zonesAtSpot = [zonesAtTap, zonesAtUser, zonesAtCentre].find(includesZone) ?? [];
+  const zonesAtCenter = useZonesAt({ lat: (south + north) / 2, lng: (west + east) / 2 });
+  const zonesAtSpot = [zonesAtTap, zonesAtUser, zonesAtCenter].find(includesZone) ?? [];
 
   return {
     shape,

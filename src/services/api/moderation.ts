@@ -13,7 +13,7 @@ import {
 export type ModerationDecision = 'restore' | 'remove';
 export type ReportedContent = HiddenPostResponse | ReportedCommentResponse;
 
-export interface ModerationPage {
+interface ModerationPage {
   items: ReportedContent[];
   nextCursor: string | null;
 }

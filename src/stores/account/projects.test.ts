@@ -40,7 +40,7 @@ async function createPhoneWithQueuedRecord() {
   const content = createContent();
   phone.standIns.network.setConnected(false);
   await phone.account.projects.saveRecord(content);
-  async function reconnect() {
+  async function reconnectPhone() {
     phone.standIns.network.setConnected(true);
     await phone.account.syncEverything();
   }
@@ -61,7 +61,7 @@ test('a queued record is sent with the form version that it was filled in with',
   const { phone, id, reconnect, getRecord } = await createPhoneWithQueuedRecord();
   phone.server.projects.putProject({ ...project, fieldsVersion: 2 });
 
-  await reconnect();
+  await reconnectPhone();
 
   expect(phone.server.projects.records.get(id)?.fieldsVersion).toBe(1);
   expect(getRecord()?.delivery).toBeNull();
@@ -74,7 +74,7 @@ test.each([
   const { phone, reconnect, getRecord } = await createPhoneWithQueuedRecord();
   phone.server.projects.putProject({ ...project, ...changes });
 
-  await reconnect();
+  await reconnectPhone();
   await phone.restart();
 
   expect(getRecord()).toMatchObject({
@@ -100,7 +100,7 @@ test('a photo is uploaded, and its key becomes the answer of its field', async (
 
 test('a synced record cannot be discarded', async () => {
   const { phone, id, reconnect, getRecord } = await createPhoneWithQueuedRecord();
-  await reconnect();
+  await reconnectPhone();
 
   await phone.account.projects.discardRecord(id);
 

@@ -10,7 +10,7 @@ const CACHE_VERSION = '1';
 /** The `meta` of a query whose latest data stays readable offline, across restarts. */
 export const PERSISTED_QUERY_META = { isPersisted: true };
 
-export interface QueryCache {
+interface QueryCache {
   queryClient: QueryClient;
   close(): void;
 }

@@ -7,7 +7,7 @@ export interface UnsentRecord {
   delivery: PendingDelivery;
 }
 
-export interface UnsentRecordsView {
+interface UnsentRecordsView {
   subscribe(listener: () => void): () => void;
   /** The same array is returned until a channel's records change. */
   listRecords(): readonly UnsentRecord[];

@@ -14,8 +14,8 @@ import { REPORT_STATUS_LABELS } from '@/lib/report';
 import { formatRefCode } from '@/lib/reportCode';
 
 import { ChangeStatusButton } from './ChangeStatusButton';
+import { ReportLocationCard } from './ReportLocationCard';
 import { ReportPhotos } from './ReportPhotos';
-import { ReportPlaceCard } from './ReportPlaceCard';
 import { StoredFieldsCard } from './StoredFieldsCard';
 
 export function AdminReportScreen({ reportId }: { reportId: string }): ReactElement {
@@ -39,7 +39,7 @@ export function AdminReportScreen({ reportId }: { reportId: string }): ReactElem
               {report.description !== '' && <AppText selectable>{report.description}</AppText>}
               {report.photoKeys.length > 0 && <ReportPhotos photoKeys={report.photoKeys} />}
             </Card>
-            <ReportPlaceCard report={report} />
+            <ReportLocationCard report={report} />
             <StoredFieldsCard report={report} />
           </>
         )}

@@ -26,7 +26,7 @@ export function ReportQueueCard({ report }: { report: AdminReport }): ReactEleme
         {description !== '' && <AppText numberOfLines={2}>{description}</AppText>}
         <View style={styles.place}>
           <MapPinIcon size={16} color={colors.textSecondary} />
-          <Caption numberOfLines={1} style={styles.placeName}>
+          <Caption numberOfLines={1} style={styles.locationName}>
             {zoneName ?? formatCoordinates(report)}
           </Caption>
           {photoKeys.length > 0 && <Caption>{formatCount(photoKeys.length, 'photo')}</Caption>}
@@ -45,7 +45,7 @@ export function ReportQueueCard({ report }: { report: AdminReport }): ReactEleme
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
   place: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
-  placeName: { flex: 1 },
+  locationName: { flex: 1 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   code: { marginLeft: 'auto' },
 });

@@ -26,7 +26,7 @@ import { ScaleBar } from './ScaleBar';
 import { ShapeLayer } from './ShapeLayer';
 import { dispatchMapTap, selectVisibleZones } from './visibleZones';
 
-export interface PlainMapViewProps extends MapViewProps {
+interface PlainMapViewProps extends MapViewProps {
   /** GeoJSON MultiPolygon coordinates. Where no land is in view, a graticule is drawn. */
   land?: number[][][][];
 }

@@ -11,7 +11,7 @@ const DRAG_PX_PER_ZOOM_LEVEL = 100;
 /** A fling continues for the distance that its release velocity covers in this time. */
 const FLING_SECONDS = 0.11;
 
-export interface MoveGestures {
+interface MoveGestures {
   gesture: ComposedGesture;
   /** Whether a tap or press that arrives now belongs to a touch that moves the map. */
   isTapSuppressed(): boolean;

@@ -34,11 +34,11 @@ function InteractiveMap({ pin }: { pin: Coordinates }): ReactElement {
   );
 }
 
-export function ReportPlaceCard({ report }: { report: AdminReport }): ReactElement {
+export function ReportLocationCard({ report }: { report: AdminReport }): ReactElement {
   const copyText = useCopyText();
   const [isExpanded, setIsExpanded] = useState(false);
   const pin = { lat: report.lat, lng: report.lng };
-  const placeName = report.zoneName ?? 'Outside any zone';
+  const locationName = report.zoneName ?? 'Outside any zone';
   return (
     <Card style={styles.card}>
       <View>
@@ -53,7 +53,7 @@ export function ReportPlaceCard({ report }: { report: AdminReport }): ReactEleme
         </View>
       </View>
       <ListRow
-        title={placeName}
+        title={locationName}
         subtitle={formatCoordinates(pin)}
         trailing={
           <IconButton
@@ -65,7 +65,7 @@ export function ReportPlaceCard({ report }: { report: AdminReport }): ReactEleme
       />
       {isExpanded && (
         <FullScreenModal
-          title={placeName}
+          title={locationName}
           isScrollable={false}
           onDismiss={() => setIsExpanded(false)}
         >
