@@ -46,6 +46,19 @@ test.each<[string, Partial<Entry>]>([
   expect(listBreaches({ id: 'edited', fate: 'kept', count: '5' }, entries)).toEqual([]);
 });
 
+test('limits that the catch keeps to are reminders', () => {
+  const context = { time: TIME, zones: [LIMITED_ZONE], entries: [] };
+  expect(getCatchAdvice(createFormValues(), context).reminders).toEqual([
+    'Minimum 35.6 cm here.',
+    'Limit 5 a day.',
+  ]);
+});
+
+test('an active closure leaves out the reminders of the surrounding zone', () => {
+  const context = { time: TIME, zones: [WINTER_CLOSURE, LIMITED_ZONE], entries: [] };
+  expect(getCatchAdvice(createFormValues(), context).reminders).toEqual([]);
+});
+
 test('a catch in an active closure must be confirmed', () => {
   expect(findClosureToConfirm(createEntry(TIME), undefined, [WINTER_CLOSURE])).toBe(WINTER_CLOSURE);
 });

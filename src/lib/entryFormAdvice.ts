@@ -14,7 +14,7 @@ interface CatchAdvice {
   closure: Zone | undefined;
   /** One sentence for each limit that the catch breaks. */
   breaches: string[];
-  /** One sentence for each other limit. */
+  /** One sentence for each other limit. Empty in a closure, where a limit reads as permission. */
   reminders: string[];
 }
 
@@ -68,7 +68,8 @@ export function getCatchAdvice(values: EntryFormValues, context: CatchContext): 
       reminders.push(`Limit ${bagLimit.value} a day.`);
     }
   }
-  return { closure: findClosure(context.zones, localDate), breaches, reminders };
+  const closure = findClosure(context.zones, localDate);
+  return { closure, breaches, reminders: closure ? [] : reminders };
 }
 
 /** The closure to warn about before saving. An edit warns only if it changed what, when or where. */
