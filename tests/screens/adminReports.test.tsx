@@ -40,6 +40,17 @@ test('the home counts the new reports', async () => {
   expect(await screen.findByText('1 new')).toBeOnTheScreen();
 });
 
+test('the home counts a report that arrived while another screen was open', async () => {
+  const { server } = await renderAsAdmin('/admin');
+  await screen.findByText('1 new');
+  await findAndPressButton('Moderation, Hidden posts and comments');
+  server.reports.putReport(createStoredReport());
+
+  await findAndPressButton('Back');
+
+  expect(await screen.findByText('2 new')).toBeOnTheScreen();
+});
+
 test('the queue filters by status', async () => {
   await renderAsAdmin('/admin/reports');
   await screen.findByText('Diesel sheen');

@@ -1,3 +1,4 @@
+import { useFocusEffect } from 'expo-router';
 import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
 import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
@@ -6,7 +7,7 @@ import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText
 import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import { FlaskIcon } from 'phosphor-react-native/src/icons/Flask';
 import { PolygonIcon } from 'phosphor-react-native/src/icons/Polygon';
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -62,7 +63,9 @@ function LinkSection({ title, children }: { title: string; children: ReactNode }
 
 export function AdminHomeScreen(): ReactElement {
   const insets = useSafeAreaInsets();
-  const { data: newReports = [], hasNextPage } = useReportQueue('received');
+  const { data: newReports = [], hasNextPage, refetch } = useReportQueue('received');
+  // The home stays mounted under the other admin screens, and reports arrive meanwhile.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
   const newReportsBadge =
     newReports.length > 0 ? `${newReports.length}${hasNextPage ? '+' : ''} new` : undefined;
   return (
