@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
 import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import { FlaskIcon } from 'phosphor-react-native/src/icons/Flask';
-import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
@@ -64,7 +64,7 @@ export function DeleteAccountScreen(): ReactElement {
           ) : (
             <Notice
               tone="neutral"
-              icon={WifiSlashIcon}
+              icon={CloudSlashIcon}
               title="You need a connection to delete your account."
             />
           )}

@@ -1,8 +1,8 @@
 import { CloudArrowDownIcon } from 'phosphor-react-native/src/icons/CloudArrowDown';
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
-import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -95,7 +95,11 @@ function AccountExportCard(): ReactElement {
         records. Many photos make it large, so Wi-Fi is best.
       </AppText>
       {!isConnected && (
-        <Notice tone="neutral" icon={WifiSlashIcon} message="You need a connection for this one." />
+        <Notice
+          tone="neutral"
+          icon={CloudSlashIcon}
+          message="You need a connection for this one."
+        />
       )}
       {isConnected && itemCount > 0 && (
         <Notice

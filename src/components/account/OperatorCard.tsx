@@ -1,5 +1,5 @@
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
-import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/common/Card';
@@ -37,7 +37,7 @@ export function OperatorCard(): ReactElement {
       {!operator && error && (
         <Notice
           tone="neutral"
-          icon={WifiSlashIcon}
+          icon={CloudSlashIcon}
           message={describeError(error)}
           action={{ label: 'Try again', onPress: refetch }}
         />

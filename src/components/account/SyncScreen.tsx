@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
-import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +9,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { IconBadge } from '@/components/common/IconBadge';
 import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
-import { Notice } from '@/components/common/Notice';
+import { OfflineNotice } from '@/components/common/OfflineNotice';
 import { PullToRefresh } from '@/components/common/PullToRefresh';
 import { Screen } from '@/components/common/Screen';
 import { SyncBadge } from '@/components/common/SyncBadge';
@@ -19,7 +18,6 @@ import { useIsConnected } from '@/hooks/useIsConnected';
 import { useIsSessionExpired } from '@/hooks/account/useIsSessionExpired';
 import { useUnsentWork } from '@/hooks/account/useUnsentWork';
 import { useAccount } from '@/hooks/useAccount';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSpeciesById } from '@/hooks/useSpecies';
 import type { ProfileChanges } from '@/lib/profile';
 import { describeProfileChanges } from '@/lib/profileLabels';
@@ -30,20 +28,13 @@ import { UnsentRecordCard } from './UnsentRecordCard';
 import { THUMBNAIL_SIZE } from './unsentRecordSummary';
 
 function SyncHeader({ profileChanges }: { profileChanges: ProfileChanges | null }): ReactElement {
-  const isOnline = useIsOnline();
   return (
     <View>
       <SessionExpiredNotice style={styles.headerItem} />
-      {!isOnline && (
-        <View style={styles.headerItem}>
-          <Notice
-            tone="neutral"
-            icon={WifiSlashIcon}
-            title="You’re offline"
-            message="All of this is safe on your phone, and goes when you have signal."
-          />
-        </View>
-      )}
+      <OfflineNotice
+        message="All of this is safe on your phone, and goes when you have signal."
+        style={styles.headerItem}
+      />
       {profileChanges && (
         <View style={styles.headerItem}>
           <ListGroup>

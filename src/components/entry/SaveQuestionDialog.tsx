@@ -50,7 +50,7 @@ export function SaveQuestionDialog({
   }
   return (
     <ConfirmDialog
-      title="Was it here?"
+      title="Is this where it happened?"
       message={`You set an earlier time, and the position is still ${formatCoordinates(question.entry)}.`}
       confirmLabel="Yes, save it here"
       {...answerProps}

@@ -37,7 +37,7 @@ export function ArchiveContents({
             icon={GridFourIcon}
             tone="success"
             title="Positions rounded to about 1 km"
-            subtitle="Catches go to about 10 km where fewer than three people took part, so nobody’s spot shows."
+            subtitle="Catches go to about 11 km where fewer than three people took part, so nobody’s spot shows."
           />
         </View>
       </Card>
