@@ -28,6 +28,28 @@ describe('saving', () => {
     expect(screen).toHavePathname('/diary');
   });
 
+  test('the next entry’s form hides the toast of the saved entry', async () => {
+    await renderApp(KELP_BASS_FORM_URL);
+    await pressControl('Save sighting');
+    expect(screen.getByText('Sighting saved')).toBeOnTheScreen();
+
+    await pressControl('Log');
+
+    expect(screen.queryByText('Sighting saved')).toBeNull();
+  });
+
+  test('the next entry’s form keeps the Undo of a deleted entry', async () => {
+    const server = createInMemoryServer();
+    server.entries.putEntry(createStoredEntry());
+    await renderApp('/diary', { server });
+    await pressControl(/^Kelp bass/);
+    await pressControl('Delete entry');
+
+    await pressControl('Log');
+
+    expect(screen.getByText('Undo')).toBeOnTheScreen();
+  });
+
   test('a double tap makes one entry', async () => {
     const phone = await renderApp(KELP_BASS_FORM_URL);
     const button = screen.getByRole('button', { name: 'Save sighting' });

@@ -92,6 +92,16 @@ describe('likes', () => {
     expect(screen.getByText(/having trouble/)).toBeOnTheScreen();
   });
 
+  test('the error of a failed like does not follow to the next screen', async () => {
+    const { server, post } = await renderFeed();
+    server.setFault({ kind: 'serverError', route: 'PUT /posts' });
+    await pressButton('Like, 4 likes');
+
+    await pressButton(post.body);
+
+    expect(screen.queryByText(/having trouble/)).toBeNull();
+  });
+
   test('rapid taps end in the state of the last tap', async () => {
     const { server, post } = await renderFeed();
     const releaseReplies = server.holdReplies('PUT /posts');

@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { useEffect, type ReactElement } from 'react';
@@ -20,6 +21,14 @@ export function ToastHost(): ReactElement | null {
   const { toasts } = useServices();
   const toast = useStore(toasts.store, (state) => state.toast);
   const insets = useSafeAreaInsets();
+  const pathname = usePathname();
+
+  // On the next screen, an error would read as a failure of that screen.
+  useEffect(() => {
+    if (toasts.store.getState().toast?.isError) {
+      toasts.hideToast();
+    }
+  }, [pathname, toasts]);
 
   useEffect(() => {
     if (!toast) {
