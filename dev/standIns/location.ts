@@ -1,5 +1,6 @@
 import type { Coordinates, PositionFix } from '@/lib/coordinates';
-import type { LocationPermission, LocationProvider } from '@/services/device/location';
+import type { LocationPermission } from '@/lib/permissions';
+import type { LocationProvider } from '@/services/device/location';
 
 import { createListeners } from './listeners';
 

@@ -1,4 +1,5 @@
-import type { NotificationPermission, Notifier } from '@/services/device/notifier';
+import type { NotificationPermission } from '@/lib/permissions';
+import type { Notifier } from '@/services/device/notifier';
 
 import { createListeners } from './listeners';
 

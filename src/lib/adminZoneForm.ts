@@ -19,7 +19,7 @@ const seasonSchema = z.object({
   isAnnual: z.boolean(),
 });
 
-export type Season = z.infer<typeof seasonSchema>;
+type Season = z.infer<typeof seasonSchema>;
 
 export const NO_SEASON: Season = { start: null, end: null, isAnnual: false };
 

@@ -1,7 +1,6 @@
-import { format } from 'date-fns';
-
 import type { ZoneSummary } from '@/services/api/generated';
 
+import { formatIsoDate } from './formatting';
 import { normalizeSearchText } from './species';
 import type { Zone, ZoneType } from './zone';
 
@@ -15,10 +14,7 @@ export interface ZoneListItem extends ZoneSummary {
 /** A season that repeats yearly never ends. `localDate` counts by its day in the phone's zone. */
 export function hasSeasonEnded({ type, seasonEnd, isAnnual }: Zone, localDate: Date): boolean {
   return (
-    type === 'seasonal' &&
-    !isAnnual &&
-    seasonEnd !== null &&
-    seasonEnd < format(localDate, 'yyyy-MM-dd')
+    type === 'seasonal' && !isAnnual && seasonEnd !== null && seasonEnd < formatIsoDate(localDate)
   );
 }
 

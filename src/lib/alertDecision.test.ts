@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import * as fc from 'fast-check';
 
 import { createZone } from '../../dev/inMemoryServer/zones';
@@ -5,14 +6,13 @@ import { ALERT_COOLDOWN_MS, decideAlerts, INITIAL_ALERT_STATE } from './alertDec
 import type { Zone } from './zone';
 
 const START_TIME = new Date(2027, 5, 15, 6).getTime();
-const HOUR_MS = 3_600_000;
 const reserve = createZone();
 
 /** Checks one fix at a time, and returns the hour of each alert. */
 function listAlertHours(steps: [hour: number, zones: Zone[]][]): number[] {
   let state = INITIAL_ALERT_STATE;
   return steps.flatMap(([hour, zones]) => {
-    const fixTime = START_TIME + hour * HOUR_MS;
+    const fixTime = START_TIME + hour * millisecondsInHour;
     const decision = decideAlerts(state, [{ fixTime, zones }], fixTime);
     state = decision.state;
     return decision.alerts.map(() => hour);
@@ -98,7 +98,7 @@ test('on any route, alerts for one zone are at least 6 hours apart', () => {
       const hours = listAlertHours(steps.sort((first, second) => first[0] - second[0]));
       return hours
         .slice(1)
-        .every((hour, index) => (hour - hours[index]!) * HOUR_MS >= ALERT_COOLDOWN_MS);
+        .every((hour, index) => (hour - hours[index]!) * millisecondsInHour >= ALERT_COOLDOWN_MS);
     }),
     { seed: 1 },
   );

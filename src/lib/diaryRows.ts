@@ -1,6 +1,6 @@
 import type { IndexedEntry, SpeciesTotal } from './diaryIndex';
 
-export interface DayRow {
+interface DayRow {
   type: 'day';
   dayNumber: number;
   entryCount: number;

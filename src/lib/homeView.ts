@@ -4,7 +4,7 @@ import { padBounds } from './zoneGeometry';
 
 /** About 20 km to each side: an hour in a small boat. */
 const NEARBY_RADIUS_DEGREES = 0.18;
-const ZONES_MARGIN_SHARE = 0.1;
+const ZONES_MARGIN_RATIO = 0.1;
 const WORLD_BOUNDS: Bounds = [-180, -60, 180, 70];
 
 interface HomeView {
@@ -35,5 +35,5 @@ export function getHomeView(
   if (newestEntry) return { source: 'entry', bounds: createNearbyBounds(newestEntry) };
   if (zones.length === 0) return { source: 'world', bounds: WORLD_BOUNDS };
   const zoneBounds = zones.map(({ bbox }): Bounds => bbox).reduce(mergeBounds);
-  return { source: 'zones', bounds: padBounds(zoneBounds, ZONES_MARGIN_SHARE) };
+  return { source: 'zones', bounds: padBounds(zoneBounds, ZONES_MARGIN_RATIO) };
 }

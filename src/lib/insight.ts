@@ -6,7 +6,7 @@ import { getFirstMonth } from './trend';
 import type { Zone } from './zone';
 import { findSpeciesLimits } from './zoneRules';
 
-const UNDER_SIZE_SHARE_THRESHOLD = 0.2;
+const UNDER_SIZE_RATIO_THRESHOLD = 0.2;
 
 export interface Trip {
   dayNumber: number;
@@ -77,7 +77,7 @@ export function summarizeLengths(
     measuredCount,
     meanLengthCm: totalLengthCm / measuredCount,
     underSizeCount,
-    hasManyUnderSize: underSizeCount / measuredCount > UNDER_SIZE_SHARE_THRESHOLD,
+    hasManyUnderSize: underSizeCount / measuredCount > UNDER_SIZE_RATIO_THRESHOLD,
   };
 }
 

@@ -26,8 +26,8 @@ interface Cluster extends Coordinates {
 const MAX_MOUNTED_MARKERS = 149;
 const CLUSTER_RADIUS_PX = 56;
 const VIEW_MARGIN_PX = 48;
-/** The share of the view that a tapped cluster's markers spread over; the rest is under controls. */
-const EXPANDED_VIEW_SHARE = 0.55;
+/** A tapped cluster's markers spread over this fraction of the view; controls cover the rest. */
+const EXPANDED_VIEW_RATIO = 0.55;
 
 /** Clusters a zoom level when it is first shown: all levels at once cost ten times as much. */
 export function createMarkerIndex<Marker extends Coordinates>(
@@ -111,7 +111,7 @@ export function getExpandedViewport(
 
   const fittedWorldSize =
     Math.min(viewport.width / (right - left), viewport.height / (bottom - top)) *
-    EXPANDED_VIEW_SHARE;
+    EXPANDED_VIEW_RATIO;
   return constrainViewport({
     ...viewport,
     center: [viewport.center[0] + (left + right) / 2, viewport.center[1] + (top + bottom) / 2],

@@ -69,7 +69,7 @@ export function createFieldDefinition(key: string, type: ProjectFieldType): Fiel
 }
 
 /** Puts `field` at `index`, replacing the field with the same key wherever that was. */
-export function placeField(
+export function insertField(
   fields: readonly FieldDefinition[],
   field: FieldDefinition,
   index: number,

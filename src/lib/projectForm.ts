@@ -1,8 +1,8 @@
 /** The Project Form: what it holds while it is filled in, and its rules. */
+import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
-import type { Coordinates } from './coordinates';
-import { formLocationSchema, type FormLocation } from './formLocation';
+import { createPinnedLocation, formLocationSchema } from './formLocation';
 import { parseNumberInput, type ParsedNumber } from './numberInput';
 import { photoSchema, type Photo } from './photo';
 import {
@@ -18,7 +18,7 @@ import {
 
 export const MAX_TEXT_ANSWER_LENGTH = 2000;
 const MAX_NUMBER_MAGNITUDE = 1e15;
-export const MAX_CURRENT_RECORD_AGE_MS = 10 * 60_000;
+export const MAX_CURRENT_RECORD_AGE_MS = 10 * millisecondsInMinute;
 
 /** Text, number and choice fields use `text`. */
 const answerInputSchema = z.object({
@@ -103,15 +103,11 @@ export function isRecordTimeCurrent(recordedAt: string, now: number): boolean {
   return now - Date.parse(recordedAt) < MAX_CURRENT_RECORD_AGE_MS;
 }
 
-function createPin({ lat, lng }: Coordinates): FormLocation {
-  return { lat, lng, accuracyM: null, isPinned: true };
-}
-
 function convertToAnswerInput(record: ProjectRecord, fieldKey: string): AnswerInput {
   const answer = record.values[fieldKey];
   const photo = findFieldPhoto(record, fieldKey);
   return isLocationAnswer(answer)
-    ? { ...BLANK_ANSWER, location: createPin(answer) }
+    ? { ...BLANK_ANSWER, location: createPinnedLocation(answer) }
     : { text: String(answer ?? ''), photos: photo ? [photo] : [], location: null };
 }
 
@@ -120,7 +116,7 @@ export function convertToRecordDraft(record: ProjectRecord): RecordDraft {
   const answers = Object.fromEntries(
     fields.map(({ key }) => [key, convertToAnswerInput(record, key)]),
   );
-  const input = { answers, location: createPin(record), recordedAt };
+  const input = { answers, location: createPinnedLocation(record), recordedAt };
   return { id, projectId, projectName, fieldsVersion, fields, input };
 }
 

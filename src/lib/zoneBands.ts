@@ -5,6 +5,7 @@
  */
 import { range } from 'd3-array';
 
+import { clamp } from './clamp';
 import type { Coordinates } from './coordinates';
 import type { Zone, ZonePolygons } from './zone';
 import { coversPoint } from './zoneGeometry';
@@ -38,7 +39,7 @@ export function createPointTest(polygons: ZonePolygons, bbox: Zone['bbox']): Poi
   const [, south, , north] = bbox;
   const bandsPerDegree = BAND_COUNT / (north - south);
   const getBand = (lat: number): number =>
-    Math.max(0, Math.min(Math.floor((lat - south) * bandsPerDegree), BAND_COUNT - 1));
+    clamp(Math.floor((lat - south) * bandsPerDegree), 0, BAND_COUNT - 1);
 
   const polygonsByBand = range(BAND_COUNT).map((): ZonePolygons => []);
   for (const rings of polygons) {

@@ -6,8 +6,8 @@ import type { Zone, ZonePolygons } from './zone';
 
 type BoxedItem = Pick<Zone, 'bbox'>;
 
-/** A zone narrower than this share of the view would be under a pixel wide. */
-const MIN_VISIBLE_SHARE = 1 / 500;
+/** A zone narrower than this fraction of the view would be under a pixel wide. */
+const MIN_VISIBLE_RATIO = 1 / 500;
 const MAX_ZONES_IN_VIEW = 300;
 
 /** The boundary counts as inside, as in PostGIS's `ST_Intersects`. */
@@ -39,7 +39,7 @@ export function selectBoxesInView<Item extends BoxedItem>(
   bounds: Bounds,
 ): Item[] {
   const [west, south, east, north] = bounds;
-  const minimumSpan = getLongitudeSpan(bounds) * MIN_VISIBLE_SHARE;
+  const minimumSpan = getLongitudeSpan(bounds) * MIN_VISIBLE_RATIO;
   const overlapsView = ({ bbox }: Item): boolean =>
     bbox[1] <= north &&
     bbox[3] >= south &&
@@ -65,20 +65,20 @@ export function getPolygonBounds(polygons: ZonePolygons): Bounds {
     : [west, south, east, north];
 }
 
-/** Widens each side by a share of the height or the width, up to the whole world. */
-export function padBounds(bounds: Bounds, share: number): Bounds {
+/** Widens each side by a fraction of the height or the width, up to the whole world. */
+export function padBounds(bounds: Bounds, ratio: number): Bounds {
   const [west, south, east, north] = bounds;
   const width = getLongitudeSpan(bounds);
   const height = north - south;
-  const paddedSouth = Math.max(south - height * share, -90);
-  const paddedNorth = Math.min(north + height * share, 90);
-  if (width * (1 + 2 * share) >= 360) {
+  const paddedSouth = Math.max(south - height * ratio, -90);
+  const paddedNorth = Math.min(north + height * ratio, 90);
+  if (width * (1 + 2 * ratio) >= 360) {
     return [-180, paddedSouth, 180, paddedNorth];
   }
   return [
-    wrapLongitude(west - width * share),
+    wrapLongitude(west - width * ratio),
     paddedSouth,
-    wrapLongitude(east + width * share),
+    wrapLongitude(east + width * ratio),
     paddedNorth,
   ];
 }

@@ -1,18 +1,18 @@
 /** Each `localDate` is an instant, judged by its calendar day in the phone's time zone. */
 import { format, parseISO } from 'date-fns';
 
-import { formatNumber } from './formatting';
+import { formatIsoDate, formatNumber } from './formatting';
 import { compareZones, ZONE_TYPE_DESCRIPTIONS, ZONE_TYPE_LABELS, type Zone } from './zone';
 
 type ZoneSeason = Pick<Zone, 'type' | 'seasonStart' | 'seasonEnd' | 'isAnnual'>;
 
-export interface ZoneLimit {
+interface ZoneLimit {
   value: number;
   /** The zone that sets `value`. */
   zone: Zone;
 }
 
-export interface SpeciesLimits {
+interface SpeciesLimits {
   minLengthCm: ZoneLimit | null;
   bagLimit: ZoneLimit | null;
 }
@@ -27,7 +27,7 @@ export function isZoneInForce(zone: ZoneSeason, localDate: Date): boolean {
   if (type !== 'seasonal' || seasonStart === null || seasonEnd === null) {
     return true;
   }
-  const isoDate = format(localDate, 'yyyy-MM-dd');
+  const isoDate = formatIsoDate(localDate);
   if (!isAnnual) {
     return seasonStart <= isoDate && isoDate <= seasonEnd;
   }

@@ -1,10 +1,10 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { FIXED_TOKEN } from '../../dev/inMemoryServer/auth';
 import { createTestPhone } from '../../tests/support/createTestPhone';
 import { getEntry, logEntry } from '../../tests/support/diary';
 import { expireSession, signInWithEmail } from '../../tests/support/session';
 import { createCredentials } from './account/credentials';
-
-const DAY_MS = 24 * 3_600_000;
 
 afterEach(() => jest.useRealTimers());
 
@@ -20,7 +20,7 @@ test.each([
   { ageDays: 8, renewalCount: 1 },
 ])('a token of $ageDays days is renewed $renewalCount times', async ({ ageDays, renewalCount }) => {
   const phone = await createTestPhone();
-  jest.useFakeTimers({ now: Date.now() + ageDays * DAY_MS, advanceTimers: true });
+  jest.useFakeTimers({ now: Date.now() + ageDays * millisecondsInDay, advanceTimers: true });
 
   await phone.account.syncEverything();
   await phone.account.syncEverything();

@@ -1,4 +1,5 @@
 import { range } from 'd3-array';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import type { ZoneRecord } from '@/services/api/generated';
 
@@ -8,8 +9,6 @@ import { POSITIONS } from '../../dev/positions';
 import assignment from '../../test-cases/zone-assignment.json';
 import { createTestPhone, type TestPhone } from '../../tests/support/createTestPhone';
 import { createZones } from './zones';
-
-const HOUR_MS = 3_600_000;
 
 afterEach(() => jest.useRealTimers());
 
@@ -128,7 +127,7 @@ test.each([
   jest.useFakeTimers();
   const phone = await createPhoneWithZones([createZone()]);
 
-  await jest.advanceTimersByTimeAsync(hours * HOUR_MS);
+  await jest.advanceTimersByTimeAsync(hours * millisecondsInHour);
   await phone.account.syncEverything();
 
   expect(phone.server.listRequests('GET /zones')).toHaveLength(expectedCount);

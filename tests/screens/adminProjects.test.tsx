@@ -6,17 +6,13 @@ import {
   createStoredProject,
   createStoredRecord,
 } from '../../dev/inMemoryServer/projects';
+import { findAndPressButton } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 const depthField = createProjectField({ unit: 'm' });
 const noteField = createProjectField({ key: 'note', label: 'Note', type: 'text' });
 const project = createStoredProject({ fields: [depthField, noteField], isMember: false });
 const record = createStoredRecord(project);
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(0);
-}
 
 async function typeText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -34,7 +30,7 @@ function openProject(subpath = '') {
 test('a project needs a name and a field', async () => {
   await renderApp('/admin/projects/new', { server: createInMemoryServer({ role: 'admin' }) });
 
-  await pressButton('Create project');
+  await findAndPressButton('Create project');
 
   expect(await screen.findByText('Give the project a name')).toBeOnTheScreen();
   expect(screen.getByText('Add at least one field')).toBeOnTheScreen();
@@ -43,10 +39,10 @@ test('a project needs a name and a field', async () => {
 test('renaming and reordering a field keeps its key', async () => {
   const { server } = await openProject('/edit');
 
-  await pressButton('Edit Note');
+  await findAndPressButton('Edit Note');
   await typeText('Label', 'Remarks');
-  await pressButton('Move Remarks up');
-  await pressButton('Save changes');
+  await findAndPressButton('Move Remarks up');
+  await findAndPressButton('Save changes');
 
   expect(await screen.findByText('Project saved')).toBeOnTheScreen();
   expect(server.projects.listProjects()).toMatchObject([
@@ -60,7 +56,7 @@ test('the editor starts from another admin’s latest fields', async () => {
   const fields = [createProjectField({ key: 'swell', label: 'Swell' })];
   server.projects.putProject({ ...project, fields, fieldsVersion: 2 });
 
-  await pressButton(/^Edit project/);
+  await findAndPressButton(/^Edit project/);
 
   expect(await screen.findByRole('button', { name: 'Edit Swell' })).toBeOnTheScreen();
 });
@@ -73,12 +69,12 @@ test('an admin of two organisations creates a project for the chosen one', async
   const server = createInMemoryServer({ role: 'admin', organisations });
   await renderApp('/admin/projects/new', { server });
   await typeText('Project name', 'Seal Count');
-  await pressButton('Add field');
-  await pressButton(/A count or a measurement/);
+  await findAndPressButton('Add field');
+  await findAndPressButton(/A count or a measurement/);
   await typeText('Label', 'Adults');
 
   fireEvent.press(screen.getByRole('radio', { name: 'Reef Watch' }));
-  await pressButton('Create project');
+  await findAndPressButton('Create project');
 
   expect(server.listRequests('POST /admin/projects')).toMatchObject([
     { body: { orgId: 'second' } },
@@ -87,33 +83,33 @@ test('an admin of two organisations creates a project for the chosen one', async
 
 test('saving opens a closed field that has an error', async () => {
   await openProject('/edit');
-  await pressButton('Add field');
-  await pressButton(/^Choice/);
-  await pressButton('Edit Depth');
+  await findAndPressButton('Add field');
+  await findAndPressButton(/^Choice/);
+  await findAndPressButton('Edit Depth');
 
-  await pressButton('Save changes');
+  await findAndPressButton('Save changes');
 
   expect(await screen.findByText('Add at least one choice')).toBeOnTheScreen();
 });
 
 test('removing a field can be undone', async () => {
   await openProject('/edit');
-  await pressButton('Edit Depth');
-  await pressButton('Remove field');
+  await findAndPressButton('Edit Depth');
+  await findAndPressButton('Remove field');
   expect(screen.queryByText('Depth')).toBeNull();
 
-  await pressButton('Undo');
+  await findAndPressButton('Undo');
 
   expect(screen.getByRole('button', { name: 'Move Depth up' })).toBeDisabled();
 });
 
 test('the preview applies the form’s rules to an unsaved field', async () => {
   await openProject('/edit');
-  await pressButton('Add field');
-  await pressButton(/A count or a measurement/);
+  await findAndPressButton('Add field');
+  await findAndPressButton(/A count or a measurement/);
   await typeText('Label', 'Swell');
 
-  await pressButton('Preview');
+  await findAndPressButton('Preview');
   await typeText('Swell', 'high');
 
   expect(await screen.findByText('Enter a number')).toBeOnTheScreen();
@@ -121,20 +117,20 @@ test('the preview applies the form’s rules to an unsaved field', async () => {
 
 test('closing the editor with changes asks first', async () => {
   await openProject('/edit');
-  await pressButton('Move Note up');
+  await findAndPressButton('Move Note up');
 
-  await pressButton('Close');
+  await findAndPressButton('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('a closed project can be reopened', async () => {
   const { server } = await openProject();
-  await pressButton('Close project');
-  await pressButton('Close it');
+  await findAndPressButton('Close project');
+  await findAndPressButton('Close it');
 
-  await pressButton('Reopen project');
-  await pressButton('Reopen it');
+  await findAndPressButton('Reopen project');
+  await findAndPressButton('Reopen it');
 
   expect(await screen.findByText('Project reopened')).toBeOnTheScreen();
   expect(server.projects.listProjects()).toMatchObject([{ active: true }]);
@@ -144,7 +140,7 @@ test('an invalid email is marked and not sent', async () => {
   const { server } = await openProject('/members');
 
   await typeText('Email', 'lena');
-  await pressButton('Add member');
+  await findAndPressButton('Add member');
 
   expect(await screen.findByText('Enter an email like name@example.org')).toBeOnTheScreen();
   expect(server.projects.members).toHaveLength(1);
@@ -153,8 +149,8 @@ test('an invalid email is marked and not sent', async () => {
 test('a removed member leaves the list', async () => {
   await openProject('/members');
 
-  await pressButton('Remove kai@example.org');
-  await pressButton('Remove');
+  await findAndPressButton('Remove kai@example.org');
+  await findAndPressButton('Remove');
 
   expect(await screen.findByText('No members yet')).toBeOnTheScreen();
 });
@@ -162,7 +158,7 @@ test('a removed member leaves the list', async () => {
 test('a record’s detail names its author and its answers', async () => {
   await openProject('/records');
 
-  await pressButton(/Depth 12 m/);
+  await findAndPressButton(/Depth 12 m/);
 
   expect(await screen.findByText('marisol@example.org')).toBeOnTheScreen();
   expect(screen.getByText('12 m')).toBeOnTheScreen();
@@ -171,7 +167,7 @@ test('a record’s detail names its author and its answers', async () => {
 test('the export is shared as a CSV file named after the project', async () => {
   const { standIns } = await openProject();
 
-  await pressButton('Export as CSV');
+  await findAndPressButton('Export as CSV');
 
   expect(standIns.files.sharedFiles).toMatchObject([
     { fileName: 'kelp-forest-watch-records.csv', mimeType: 'text/csv' },
@@ -183,7 +179,7 @@ test('an export without signal says why it failed', async () => {
   await screen.findByText('Export as CSV');
   server.setFault({ kind: 'unreachable' });
 
-  await pressButton('Export as CSV');
+  await findAndPressButton('Export as CSV');
 
   expect(await screen.findByText(/Check your signal/)).toBeOnTheScreen();
 });

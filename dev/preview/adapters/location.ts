@@ -1,4 +1,5 @@
-import type { LocationPermission, LocationProvider } from '@/services/device/location';
+import type { LocationPermission } from '@/lib/permissions';
+import type { LocationProvider } from '@/services/device/location';
 
 import { createLocationStandIn } from '../../standIns/location';
 import { observePreviewState, updatePreviewState, usePreviewState } from '../state';

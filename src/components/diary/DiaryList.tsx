@@ -3,19 +3,21 @@ import { useScrollToTop } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { GroupHeading } from '@/components/common/GroupHeading';
 import { PullToRefresh } from '@/components/common/PullToRefresh';
 import type { DiaryView } from '@/hooks/diary/useDiaryView';
 import { useAccount } from '@/hooks/useAccount';
+import { getDateOfDay } from '@/lib/diaryIndex';
 import { getRowKey, type DiaryRow } from '@/lib/diaryRows';
+import { formatCount, formatDayLabel } from '@/lib/formatting';
 import { getSpeciesLabel, type SpeciesById } from '@/lib/species';
 import { sizes, spacing } from '@/theme';
 
-import { DayHeading } from './DayHeading';
 import { EntryRow } from './EntryRow';
 import { SpeciesGridRow } from './SpeciesGridRow';
 import { StatusBarCover } from './StatusBarCover';
 
-/** Where a new entry lands, as a share of the list's height: above the toast and the Log button. */
+/** A new entry's position, as a fraction of the list's height: above the toast and Log button. */
 const NEW_ENTRY_VIEW_POSITION = 0.6;
 
 interface DiaryListProps {
@@ -47,6 +49,9 @@ export function DiaryList({
     const index = rows.findIndex((row) => row.type === 'entry' && row.entry.id === entryId);
     if (index < 0) {
       listRef.current?.scrollToTop({ animated: false });
+    } else if (index === rows.length - 1) {
+      // scrollToIndex stops before the bottom padding, which leaves the row under the Log button.
+      listRef.current?.scrollToEnd({ animated: false });
     } else {
       void listRef.current?.scrollToIndex({ index, viewPosition: NEW_ENTRY_VIEW_POSITION });
     }
@@ -60,7 +65,12 @@ export function DiaryList({
   function renderRow(row: DiaryRow): ReactElement {
     switch (row.type) {
       case 'day':
-        return <DayHeading row={row} today={today} />;
+        return (
+          <GroupHeading
+            title={formatDayLabel(getDateOfDay(row.dayNumber), today)}
+            countText={formatCount(row.entryCount, 'entry', 'entries')}
+          />
+        );
       case 'entry':
         return (
           <EntryRow

@@ -1,5 +1,4 @@
 import { format } from 'date-fns';
-import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,12 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
+import { LocationCaption } from '@/components/common/LocationCaption';
 import { Tag } from '@/components/common/Tag';
 import { Touchable } from '@/components/common/Touchable';
 import { EVENT_KIND_LABELS } from '@/lib/event';
 import { formatTime } from '@/lib/formatting';
 import type { EventResponse } from '@/services/api/generated';
-import { colors, radii, spacing, tones } from '@/theme';
+import { radii, spacing, tones } from '@/theme';
 
 import { EVENT_KIND_TONES } from './eventAppearance';
 import { EventPlaces } from './EventPlaces';
@@ -46,12 +46,7 @@ export function EventCard({ event, onPress, accessory }: EventCardProps): ReactE
           <AppText variant="cardTitle" numberOfLines={3}>
             {event.title}
           </AppText>
-          <View style={styles.place}>
-            <MapPinIcon size={15} color={colors.textSecondary} />
-            <Caption numberOfLines={2} style={styles.texts}>
-              {event.place}
-            </Caption>
-          </View>
+          <LocationCaption text={event.place} numberOfLines={2} />
         </View>
       </Touchable>
       {event.cancelled ? (
@@ -78,6 +73,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.thumbnail,
   },
   texts: { flex: 1, gap: 2 },
-  place: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -12,7 +12,7 @@ import { colors, sizes, spacing, speciesGroupColors, typography } from '@/theme'
 
 /** How far the first card reaches into the hero. */
 const CARD_OVERLAP = spacing.xl;
-const DRAWING_WIDTH_SHARE = 0.37;
+const DRAWING_WIDTH_RATIO = 0.37;
 const MAX_LARGE_TITLE_LENGTH = 18;
 
 export function InsightHero({ species }: { species: SpeciesLabel }): ReactElement {
@@ -46,7 +46,7 @@ export function InsightHero({ species }: { species: SpeciesLabel }): ReactElemen
           </AppText>
         )}
       </View>
-      <Illustration name={group} size={width * DRAWING_WIDTH_SHARE} />
+      <Illustration name={group} size={width * DRAWING_WIDTH_RATIO} />
     </View>
   );
 }

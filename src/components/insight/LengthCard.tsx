@@ -15,8 +15,8 @@ import { Chart } from './Chart';
 const GAUGE_HEIGHT = 24;
 const TRACK = { y: 7, height: 10, rx: 5 };
 const MARKER_RADIUS = 9;
-/** The gauge spans the minimum plus and minus this share of it. */
-const GAUGE_RANGE_SHARE = 0.4;
+/** The gauge spans the minimum plus and minus this fraction of it. */
+const GAUGE_RANGE_RATIO = 0.4;
 
 interface LengthCardProps {
   lengths: LengthSummary | null;
@@ -25,7 +25,7 @@ interface LengthCardProps {
 
 function drawGauge(meanLengthCm: number, minLengthCm: number, width: number): ReactElement {
   const getX = scaleLinear(
-    [minLengthCm * (1 - GAUGE_RANGE_SHARE), minLengthCm * (1 + GAUGE_RANGE_SHARE)],
+    [minLengthCm * (1 - GAUGE_RANGE_RATIO), minLengthCm * (1 + GAUGE_RANGE_RATIO)],
     [MARKER_RADIUS, width - MARKER_RADIUS],
   ).clamp(true);
   const minimumX = getX(minLengthCm);

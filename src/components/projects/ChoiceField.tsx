@@ -5,9 +5,10 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Field, type FieldProps } from '@/components/common/Field';
+import { inputFrameStyles } from '@/components/common/inputFrameStyles';
 import { OptionSheet } from '@/components/common/OptionSheet';
 import { Touchable } from '@/components/common/Touchable';
-import { colors, radii, sizes, spacing, tones } from '@/theme';
+import { colors, sizes, spacing } from '@/theme';
 
 const CLEAR_OPTION = { value: '', label: 'Leave blank', icon: XIcon };
 
@@ -35,7 +36,11 @@ export function ChoiceField({
       <Touchable
         aria-label={`${label}: ${text}`}
         onPress={() => setIsOpen(true)}
-        style={[styles.frame, error !== undefined && styles.invalid]}
+        style={[
+          inputFrameStyles.frame,
+          styles.frame,
+          error !== undefined && inputFrameStyles.invalid,
+        ]}
       >
         <AppText color={value ? colors.text : colors.textSecondary} style={styles.value}>
           {text}
@@ -62,10 +67,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     padding: spacing.sm,
-    borderWidth: 2,
-    borderColor: colors.border,
-    borderRadius: radii.input,
   },
-  invalid: { borderColor: tones.danger.foreground },
   value: { flex: 1, paddingLeft: 2 },
 });

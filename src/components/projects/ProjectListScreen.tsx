@@ -3,7 +3,6 @@ import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwi
 import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
 import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
@@ -17,6 +16,7 @@ import { TotalsHeader } from '@/components/common/TotalsHeader';
 import { useProjectRecords } from '@/hooks/projects/useProjectRecords';
 import { useProjectsQuery } from '@/hooks/projects/useProjectsQuery';
 import { useProfile } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
 import { formatCount } from '@/lib/formatting';
 import type { Project, ProjectRecord } from '@/lib/project';
 
@@ -47,7 +47,7 @@ function OwnProjectCard({ project, records }: OwnProjectCardProps): ReactElement
 
 function NoProjects({ onRefresh }: { onRefresh: () => Promise<unknown> }): ReactElement {
   const { email } = useProfile();
-  const refresh = useMutation({ mutationFn: onRefresh });
+  const refresh = useAction(onRefresh);
   return (
     <EmptyState
       illustration="coral"
@@ -57,8 +57,8 @@ function NoProjects({ onRefresh }: { onRefresh: () => Promise<unknown> }): React
         label: 'Check again',
         icon: ArrowClockwiseIcon,
         variant: 'secondary',
-        isBusy: refresh.isPending,
-        onPress: () => refresh.mutate(),
+        isBusy: refresh.isRunning,
+        onPress: refresh.run,
       }}
     />
   );

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
+import { GroupHeading } from '@/components/common/GroupHeading';
 import { ListHeader } from '@/components/common/ListHeader';
 import { Notice } from '@/components/common/Notice';
 import { OfflineNotice } from '@/components/common/OfflineNotice';
@@ -17,7 +17,7 @@ import { useProjectRecords } from '@/hooks/projects/useProjectRecords';
 import { useProjectsQuery } from '@/hooks/projects/useProjectsQuery';
 import { formatCount } from '@/lib/formatting';
 import type { ProjectRecord } from '@/lib/project';
-import { colors, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { OwnRecordCard } from './OwnRecordCard';
 import { ProjectSummary } from './ProjectSummary';
@@ -39,14 +39,11 @@ function renderRow(row: Row): ReactElement {
     return <OwnRecordCard record={row} />;
   }
   return (
-    <View style={styles.sectionHeading}>
-      <AppText role="heading" variant="cardTitle">
-        {row.id}
-      </AppText>
-      <AppText variant="caption" color={colors.textSecondary}>
-        {formatCount(row.recordCount, 'record')}
-      </AppText>
-    </View>
+    <GroupHeading
+      title={row.id}
+      countText={formatCount(row.recordCount, 'record')}
+      style={styles.sectionHeading}
+    />
   );
 }
 
@@ -117,10 +114,5 @@ export function ProjectScreen({ projectId }: { projectId: string }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  sectionHeading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingTop: spacing.xxs,
-  },
+  sectionHeading: { paddingTop: spacing.xxs },
 });

@@ -1,9 +1,10 @@
-import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
+import { LocationCaption } from '@/components/common/LocationCaption';
 import { PhotoImage } from '@/components/common/PhotoImage';
 import { SpeciesIllustration } from '@/components/common/SpeciesIllustration';
 import { Touchable } from '@/components/common/Touchable';
@@ -48,9 +49,7 @@ export function RecordCard({
               <AppText variant="cardTitle" style={styles.date}>
                 {formatShortDate(recordedAt)}
               </AppText>
-              <AppText variant="caption" color={colors.textSecondary}>
-                {formatTime(recordedAt)}
-              </AppText>
+              <Caption>{formatTime(recordedAt)}</Caption>
             </View>
             <AppText variant="caption" numberOfLines={2}>
               {summarizeAnswers(record)}
@@ -58,12 +57,7 @@ export function RecordCard({
           </View>
         </View>
         <View style={styles.footer}>
-          <View style={styles.position}>
-            <MapPinIcon size={16} color={colors.textSecondary} />
-            <AppText variant="caption" color={colors.textSecondary} style={styles.coordinates}>
-              {formatCoordinates(record)}
-            </AppText>
-          </View>
+          <LocationCaption text={formatCoordinates(record)} />
           {status}
         </View>
         {notice}
@@ -88,6 +82,4 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  position: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
-  coordinates: { flexShrink: 1 },
 });

@@ -1,34 +1,20 @@
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
-import { PhotoImage } from '@/components/common/PhotoImage';
 import { PinMap } from '@/components/common/PinMap';
-import { Touchable } from '@/components/common/Touchable';
-import { PhotoViewer } from '@/components/form/PhotoViewer';
+import { ViewablePhoto } from '@/components/form/ViewablePhoto';
 import { formatCoordinates, type Coordinates } from '@/lib/coordinates';
 import { formatDayAndTime } from '@/lib/formatting';
-import type { Photo } from '@/lib/photo';
 import { findFieldPhoto, type ProjectField, type RecordAnswers } from '@/lib/project';
 import { formatAnswer } from '@/lib/projectLabels';
-import { colors, radii, spacing } from '@/theme';
-
-function PhotoAnswer({ photo, label }: { photo: Photo; label: string }): ReactElement {
-  const [isViewing, setIsViewing] = useState(false);
-  return (
-    <>
-      <Touchable aria-label={`View ${label}`} onPress={() => setIsViewing(true)}>
-        <PhotoImage photo={photo} accessibilityLabel="" style={styles.photo} />
-      </Touchable>
-      {isViewing && <PhotoViewer photos={[photo]} onDismiss={() => setIsViewing(false)} />}
-    </>
-  );
-}
+import { colors, spacing } from '@/theme';
 
 function AnswerRow({
   field,
@@ -44,17 +30,19 @@ function AnswerRow({
       <AppText color={colors.textSecondary} style={styles.text}>
         {field.label}
       </AppText>
-      {photo && <PhotoAnswer photo={photo} label={field.label} />}
+      {photo && (
+        <ViewablePhoto
+          photo={photo}
+          accessibilityLabel={`View ${field.label}`}
+          aspectRatio={16 / 10}
+        />
+      )}
       {answer !== undefined && (
         <AppText variant="bodyStrong" selectable style={styles.text}>
           {formatAnswer(field, answer)}
         </AppText>
       )}
-      {!photo && answer === undefined && (
-        <AppText variant="caption" color={colors.textSecondary}>
-          Left blank
-        </AppText>
-      )}
+      {!photo && answer === undefined && <Caption>Left blank</Caption>}
     </View>
   );
 }
@@ -102,5 +90,4 @@ const styles = StyleSheet.create({
   },
   photoAnswer: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch' },
   text: { flexShrink: 1 },
-  photo: { width: '100%', aspectRatio: 16 / 10, borderRadius: radii.thumbnail },
 });

@@ -6,8 +6,8 @@ import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { Caption } from '@/components/common/Caption';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { SyncBadge } from '@/components/common/SyncBadge';
@@ -18,7 +18,6 @@ import { useServices } from '@/hooks/useServices';
 import { useSyncState } from '@/hooks/useSyncState';
 import { needsCorrection, type ProjectRecord } from '@/lib/project';
 import { describeRecordProblem, getProjectGroup } from '@/lib/projectLabels';
-import { colors } from '@/theme';
 
 import { RecordDetails } from './RecordDetails';
 import { UnavailableState } from './UnavailableState';
@@ -74,10 +73,10 @@ function OwnRecordScreen({ record }: { record: ProjectRecord }): ReactElement {
       )}
       <RecordDetails record={record} status={<SyncBadge state={syncState} />} />
       {syncState === 'synced' && (
-        <AppText variant="caption" color={colors.textSecondary} align="center">
+        <Caption align="center">
           The research team has this record, so it can’t be changed. Tell them if something is
           wrong.
-        </AppText>
+        </Caption>
       )}
       {record.delivery && syncState !== 'syncing' && (
         <UnsentRecordActions record={record} onCorrect={openCorrection} />

@@ -24,7 +24,7 @@ import { coversPoint, getPolygonBounds, padBounds } from '@/lib/zoneGeometry';
 import { CategoryField } from './CategoryField';
 import { IdentityBanner } from './IdentityBanner';
 
-const ZONE_MARGIN_SHARE = 0.15;
+const ZONE_MARGIN_RATIO = 0.15;
 
 interface ReportFormProps {
   /** The zone that the report is about. The phone's position is then used only inside it. */
@@ -82,7 +82,7 @@ export function ReportForm({ zoneId, onQueued }: ReportFormProps): ReactElement 
           <LocationRow
             value={values.location}
             placeholder={zoneId || form.isRestored ? pinPrompt : undefined}
-            defaultBounds={shape && padBounds(getPolygonBounds(shape.polygons), ZONE_MARGIN_SHARE)}
+            defaultBounds={shape && padBounds(getPolygonBounds(shape.polygons), ZONE_MARGIN_RATIO)}
             error={errors.location?.message}
             onChange={(location) => changeField('location', location)}
           />

@@ -31,7 +31,7 @@ import {
 } from './ZoneCards';
 import { ZoneMapHeader } from './ZoneMapHeader';
 
-const MAP_HEIGHT_SHARE = 0.3;
+const MAP_HEIGHT_RATIO = 0.3;
 /** The summary card covers this much of the map. */
 const CARD_OVERLAP = spacing.xxl;
 
@@ -64,7 +64,7 @@ function ZoneDetail({ zone, spot }: { zone: Zone; spot: Coordinates | null }): R
   const { shape, fix, isUserInside, otherZones } = useZoneSurroundings(zone, spot);
   const { refreshZones } = useZoneDownload();
   const insets = useSafeAreaInsets();
-  const mapHeight = insets.top + useWindowDimensions().height * MAP_HEIGHT_SHARE;
+  const mapHeight = insets.top + useWindowDimensions().height * MAP_HEIGHT_RATIO;
   const headerOffset = mapHeight - CARD_OVERLAP - insets.top - sizes.header;
   const [isMapScrolledAway, setIsMapScrolledAway] = useState(false);
   return (

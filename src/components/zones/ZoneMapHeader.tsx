@@ -7,7 +7,7 @@ import { getPolygonBounds, padBounds } from '@/lib/zoneGeometry';
 import type { ZoneShape } from '@/services/zones/zoneStorage';
 
 /** Keeps the zone clear of the status bar, the back button and the summary card. */
-const MARGIN_SHARE = 0.4;
+const MARGIN_RATIO = 0.4;
 
 interface ZoneMapHeaderProps {
   shape: ZoneShape;
@@ -24,7 +24,7 @@ export function ZoneMapHeader({ shape, position, bottomInset }: ZoneMapHeaderPro
     <MapView
       accessibilityLabel={`Map of ${shape.zone.name}`}
       isInteractive={false}
-      initialBounds={padBounds(bounds, MARGIN_SHARE)}
+      initialBounds={padBounds(bounds, MARGIN_RATIO)}
       bottomInset={bottomInset}
       zones={zones}
       position={position}

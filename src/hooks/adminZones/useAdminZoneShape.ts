@@ -1,8 +1,7 @@
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 
-import { useZoneQuery } from '@/hooks/zones/useZoneQuery';
+import { useZoneShape } from '@/hooks/zones/useZoneShape';
 import type { ZonePolygons } from '@/lib/zone';
-import type { ZoneLookup } from '@/services/zones/zoneLookup';
 
 import { useRefreshZones } from './useAdminZones';
 
@@ -10,6 +9,5 @@ import { useRefreshZones } from './useAdminZones';
 export function useAdminZoneShape(zoneId: string): ZonePolygons | undefined {
   const refreshZones = useRefreshZones();
   useEffect(refreshZones, [refreshZones]);
-  const loadShape = useCallback((lookup: ZoneLookup) => lookup.loadShape(zoneId), [zoneId]);
-  return useZoneQuery(loadShape)?.polygons;
+  return useZoneShape(zoneId)?.polygons;
 }

@@ -36,7 +36,7 @@ export interface ImportTransfer {
   purpose: 'inspection' | 'preview' | 'import';
   fileName: string;
   /** From 0 to 1. At 1 the server is processing the file. */
-  uploadedShare: number;
+  uploadProgress: number;
   controller: AbortController;
 }
 
@@ -97,13 +97,13 @@ export function useZoneImport(): ZoneImport {
     purpose: ImportTransfer['purpose'],
   ): ZoneFileUpload {
     const controller = new AbortController();
-    setTransfer({ purpose, fileName: name, uploadedShare: 0, controller });
+    setTransfer({ purpose, fileName: name, uploadProgress: 0, controller });
     return {
       part: uploadPart,
       signal: controller.signal,
       // axios throttles progress events, so the last one can follow the response.
-      onProgress: (uploadedShare) =>
-        setTransfer((current) => current && { ...current, uploadedShare }),
+      onProgress: (uploadProgress) =>
+        setTransfer((current) => current && { ...current, uploadProgress }),
     };
   }
 
@@ -140,7 +140,7 @@ export function useZoneImport(): ZoneImport {
     return { step: 'result', result, hasReplacedBoundaries: replaceChanged };
   }
 
-  const isCancellable = transfer && (transfer.purpose !== 'import' || transfer.uploadedShare < 1);
+  const isCancellable = transfer && (transfer.purpose !== 'import' || transfer.uploadProgress < 1);
   return {
     state,
     transfer,

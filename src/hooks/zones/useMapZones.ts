@@ -8,8 +8,8 @@ import type { ZoneShape } from '@/services/zones/zoneStorage';
 
 import { useZoneQuery } from './useZoneQuery';
 
-/** Zones this share of the view beyond its edge are loaded too, so that a pan reveals them. */
-const PRELOAD_SHARE = 0.3;
+/** Zones this fraction of the view beyond its edge are loaded too, so that a pan reveals them. */
+const PRELOAD_RATIO = 0.3;
 const NO_ZONES: readonly MapZone[] = [];
 
 export function convertToMapZone({ zone: { id, name, type }, polygons }: ZoneShape): MapZone {
@@ -19,7 +19,7 @@ export function convertToMapZone({ zone: { id, name, type }, polygons }: ZoneSha
 /** The map's `zones` for the `bounds` that its `onBoundsChange` reported. */
 export function useMapZones(bounds: Bounds | null | undefined): readonly MapZone[] {
   // By value, so that a caller need not memoise `bounds`.
-  const serializedBounds = bounds && JSON.stringify(padBounds(bounds, PRELOAD_SHARE));
+  const serializedBounds = bounds && JSON.stringify(padBounds(bounds, PRELOAD_RATIO));
   const loadMapZones = useCallback(
     async (lookup: ZoneLookup) =>
       serializedBounds

@@ -25,8 +25,8 @@ const ZONE_FILE_TIMEOUT_MS = 10 * millisecondsInMinute;
 export interface ZoneFileUpload {
   part: UploadPart;
   signal: AbortSignal;
-  /** Called with the share of the file that has been sent, from 0 to 1. */
-  onProgress: (share: number) => void;
+  /** Called with the fraction of the file that has been sent, from 0 to 1. */
+  onProgress: (progress: number) => void;
 }
 
 function createUploadOptions({ signal, onProgress }: ZoneFileUpload): Pick<

@@ -1,8 +1,6 @@
 import type { PositionFix } from '@/lib/coordinates';
 import type { LocationPermission } from '@/lib/permissions';
 
-export type { LocationPermission };
-
 export interface LocationProvider {
   getPermission(): Promise<LocationPermission>;
   requestForegroundPermission(): Promise<LocationPermission>;

@@ -1,7 +1,5 @@
 import type { NotificationPermission } from '@/lib/permissions';
 
-export type { NotificationPermission };
-
 export interface Notifier {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;

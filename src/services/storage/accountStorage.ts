@@ -7,7 +7,7 @@ export const RECORDS_PREFIX = 'records/';
 export const DRAFTS_KEY = 'drafts';
 
 /** One account's keys, invisible to every other account. */
-export interface AccountStorage extends KeyValueStorage {
+interface AccountStorage extends KeyValueStorage {
   /** Waits for started writes and refuses later ones, so that a late reply cannot undo a wipe. */
   close(): Promise<void>;
 }

@@ -1,4 +1,4 @@
-export type SerialQueue = <Result>(operation: () => Promise<Result>) => Promise<Result>;
+type SerialQueue = <Result>(operation: () => Promise<Result>) => Promise<Result>;
 
 /** Runs operations one at a time, in order. A rejection reaches its own caller only. */
 export function createSerialQueue(): SerialQueue {

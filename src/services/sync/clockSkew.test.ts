@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import * as fc from 'fast-check';
 
 import { createStoredEntry } from '../../../dev/inMemoryServer/entries';
@@ -5,14 +6,19 @@ import { createTestPhone } from '../../../tests/support/createTestPhone';
 import { createEntryContent, createPhoto, getEntry, logEntry } from '../../../tests/support/diary';
 
 const PUSH = 'POST /sync/entries';
-const HOUR_MS = 3_600_000;
 
 const commandArbitrary = fc.record({
   action: fc.constantFrom('create', 'edit', 'delete', 'deleteAndUndo', 'dropReply', 'restart'),
   phoneIndex: fc.nat(1),
   entryIndex: fc.nat(),
   count: fc.integer({ min: 1, max: 10_000 }),
-  clockOffsetMs: fc.constantFrom(-48 * HOUR_MS, -60_000, 0, 60_000, 48 * HOUR_MS),
+  clockOffsetMs: fc.constantFrom(
+    -48 * millisecondsInHour,
+    -60_000,
+    0,
+    60_000,
+    48 * millisecondsInHour,
+  ),
   isConnected: fc.boolean(),
 });
 
@@ -103,7 +109,7 @@ test('a retry is not put off when the clock goes back', async () => {
   const { id } = await logEntry(phone);
   phone.server.setFault(null);
 
-  jest.setSystemTime(Date.now() - 48 * HOUR_MS);
+  jest.setSystemTime(Date.now() - 48 * millisecondsInHour);
   await jest.advanceTimersByTimeAsync(30_000);
 
   expect(getEntry(phone, id).delivery).toBeNull();
@@ -112,7 +118,7 @@ test('a retry is not put off when the clock goes back', async () => {
 test('Undo keeps the newer edit of another phone that outranked the deletion', async () => {
   const phone = await createTestPhone();
   const { id } = await logEntry(phone, { count: 1 });
-  const updatedAt = new Date(Date.now() + HOUR_MS).toISOString();
+  const updatedAt = new Date(Date.now() + millisecondsInHour).toISOString();
   phone.server.entries.putEntry(createStoredEntry({ id, count: 7, updatedAt }));
   const undoDeletion = await phone.account.diary.deleteEntry(id);
   await phone.account.outbox.syncDueRecords();

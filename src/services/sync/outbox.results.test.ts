@@ -1,9 +1,10 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { createStoredEntry } from '../../../dev/inMemoryServer/entries';
 import { createTestPhone } from '../../../tests/support/createTestPhone';
 import { createEntryContent, getEntry, logEntry } from '../../../tests/support/diary';
 
 const PUSH = 'POST /sync/entries';
-const HOUR_MS = 3_600_000;
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -13,7 +14,7 @@ function rejectCountOf13(server) {
     count === 13 ? { code: 'validation_error', message: 'count', field: 'count' } : undefined;
 }
 
-async function reconnect(phone) {
+async function reconnectPhone(phone) {
   phone.standIns.network.setConnected(true);
   await jest.advanceTimersByTimeAsync(0);
 }
@@ -25,7 +26,7 @@ test('entries go in batches of 500', async () => {
     await logEntry(phone);
   }
 
-  await reconnect(phone);
+  await reconnectPhone(phone);
 
   expect(phone.server.listRequests(PUSH).map(({ body }) => body.entries.length)).toEqual([500, 1]);
 });
@@ -37,7 +38,7 @@ test('a rejected entry does not block the rest of its batch', async () => {
   await logEntry(phone, { count: 13 });
   const validEntry = await logEntry(phone);
 
-  await reconnect(phone);
+  await reconnectPhone(phone);
 
   expect(getEntry(phone, validEntry.id).delivery).toBeNull();
 });
@@ -110,11 +111,11 @@ test("a stale result brings in the server's version", async () => {
   const phone = await createTestPhone();
   phone.standIns.network.setConnected(false);
   const { id } = await logEntry(phone, { count: 1 });
-  await jest.advanceTimersByTimeAsync(HOUR_MS);
+  await jest.advanceTimersByTimeAsync(millisecondsInHour);
   phone.server.entries.putEntry(createStoredEntry({ id, count: 7 }));
   phone.server.setFault({ kind: 'unreachable', route: 'GET /sync/entries' });
 
-  await reconnect(phone);
+  await reconnectPhone(phone);
 
   expect(getEntry(phone, id)).toMatchObject({ count: 7, delivery: null });
 });
@@ -122,7 +123,7 @@ test("a stale result brings in the server's version", async () => {
 test("an edit outranks the version that it edited although the phone's clock went back", async () => {
   const phone = await createTestPhone();
   const { id } = await logEntry(phone, { count: 1 });
-  jest.setSystemTime(Date.now() - HOUR_MS);
+  jest.setSystemTime(Date.now() - millisecondsInHour);
 
   await logEntry(phone, { id, count: 2 });
 
@@ -135,11 +136,11 @@ test("a second phone's older edit does not resurrect a deletion", async () => {
   const secondPhone = await createTestPhone({ server: firstPhone.server });
   secondPhone.standIns.network.setConnected(false);
   await logEntry(secondPhone, { id, count: 5 });
-  await jest.advanceTimersByTimeAsync(HOUR_MS);
+  await jest.advanceTimersByTimeAsync(millisecondsInHour);
   await firstPhone.account.diary.deleteEntry(id);
   await firstPhone.account.outbox.syncDueRecords();
 
-  await reconnect(secondPhone);
+  await reconnectPhone(secondPhone);
 
   expect(secondPhone.account.diary.listEntries()).toEqual([]);
   expect(firstPhone.server.entries.listEntries()).toMatchObject([{ id, deleted: true }]);

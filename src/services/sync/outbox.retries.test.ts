@@ -1,11 +1,11 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+
 import { getSyncState } from '@/lib/delivery';
 
 import { createTestPhone } from '../../../tests/support/createTestPhone';
 import { createEntryContent, getEntry, logEntry } from '../../../tests/support/diary';
 
 const PUSH = 'POST /sync/entries';
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -17,7 +17,7 @@ function getState(phone, id) {
 async function logFailedEntry(phone) {
   phone.server.setFault({ kind: 'serverError', route: PUSH });
   const entry = await logEntry(phone);
-  await jest.advanceTimersByTimeAsync(2 * HOUR_MS);
+  await jest.advanceTimersByTimeAsync(2 * millisecondsInHour);
   return entry;
 }
 
@@ -47,7 +47,7 @@ test('an entry stays "local" through a day without signal', async () => {
   phone.standIns.network.setConnected(false);
 
   const { id } = await logEntry(phone);
-  await jest.advanceTimersByTimeAsync(24 * HOUR_MS);
+  await jest.advanceTimersByTimeAsync(24 * millisecondsInHour);
 
   expect(getEntry(phone, id).delivery).toMatchObject({ state: 'local', failureCount: 0 });
 });
@@ -83,7 +83,7 @@ test.each(['unreachable', 'timeout'])(
     phone.server.setFault({ kind });
 
     const { id } = await logEntry(phone);
-    await jest.advanceTimersByTimeAsync(2 * HOUR_MS);
+    await jest.advanceTimersByTimeAsync(2 * millisecondsInHour);
 
     expect(getEntry(phone, id).delivery).toMatchObject({ state: 'local', failureCount: 0 });
   },
@@ -93,7 +93,7 @@ test('sync resumes within 30 s when a connected network starts to reach the serv
   const phone = await createTestPhone();
   phone.server.setFault({ kind: 'unreachable' });
   const { id } = await logEntry(phone);
-  await jest.advanceTimersByTimeAsync(HOUR_MS);
+  await jest.advanceTimersByTimeAsync(millisecondsInHour);
 
   phone.server.setFault(null);
   await jest.advanceTimersByTimeAsync(30_000);
@@ -109,7 +109,12 @@ test.each(['serverError', 'rateLimited'])(
     await logEntry(phone);
 
     const requestCounts = [];
-    for (const delayMs of [30_000, 2 * MINUTE_MS, 10 * MINUTE_MS, HOUR_MS]) {
+    for (const delayMs of [
+      30_000,
+      2 * millisecondsInMinute,
+      10 * millisecondsInMinute,
+      millisecondsInHour,
+    ]) {
       await jest.advanceTimersByTimeAsync(delayMs - 1);
       const countBefore = phone.server.listRequests(PUSH).length;
       await jest.advanceTimersByTimeAsync(1);
@@ -129,7 +134,7 @@ test('after five failures an entry is "failed" and is not sent again by itself',
   const phone = await createTestPhone();
   const { id } = await logFailedEntry(phone);
 
-  await jest.advanceTimersByTimeAsync(24 * HOUR_MS);
+  await jest.advanceTimersByTimeAsync(24 * millisecondsInHour);
 
   expect(getState(phone, id)).toBe('failed');
   expect(phone.server.listRequests(PUSH)).toHaveLength(5);

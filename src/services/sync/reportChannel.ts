@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { ApiError } from '@/lib/errors';
 import { listPhotoKeys } from '@/lib/photo';
 import { REPORT_LIMIT_ERROR_CODE, type UnsentReport } from '@/lib/report';
@@ -8,7 +10,7 @@ import type { Collection } from '@/services/storage/collection';
 import type { OutboxChannel, SendResult } from './channel';
 
 /** For a reply without `Retry-After`. */
-const DEFAULT_LIMIT_DELAY_MS = 3_600_000;
+const DEFAULT_LIMIT_DELAY_MS = millisecondsInHour;
 
 interface ReportChannelOptions {
   client: ApiClient;

@@ -42,7 +42,7 @@ export type ZoneBox = z.infer<typeof zoneBoxSchema>;
 export type ZoneShape = z.infer<typeof zoneShapeSchema>;
 
 /** All that a lookup needs before it reads its candidates. */
-export interface ZoneIndex {
+interface ZoneIndex {
   manifest: z.infer<typeof manifestSchema>;
   boxes: ZoneBox[];
 }

@@ -45,7 +45,7 @@ async function createPhoneWithQueuedRecord() {
     await phone.account.syncEverything();
   }
   const getRecord = () => phone.account.projects.collection.getRecord(content.id);
-  return { phone, id: content.id, reconnect, getRecord };
+  return { phone, id: content.id, reconnectPhone, getRecord };
 }
 
 test('projects and a queued record survive a restart without signal', async () => {
@@ -58,7 +58,7 @@ test('projects and a queued record survive a restart without signal', async () =
 });
 
 test('a queued record is sent with the form version that it was filled in with', async () => {
-  const { phone, id, reconnect, getRecord } = await createPhoneWithQueuedRecord();
+  const { phone, id, reconnectPhone, getRecord } = await createPhoneWithQueuedRecord();
   phone.server.projects.putProject({ ...project, fieldsVersion: 2 });
 
   await reconnectPhone();
@@ -71,7 +71,7 @@ test.each([
   ['not_project_member', { isMember: false }],
   ['project_closed', { active: false }],
 ])('a record refused with %s stays on the phone with that reason', async (code, changes) => {
-  const { phone, reconnect, getRecord } = await createPhoneWithQueuedRecord();
+  const { phone, reconnectPhone, getRecord } = await createPhoneWithQueuedRecord();
   phone.server.projects.putProject({ ...project, ...changes });
 
   await reconnectPhone();
@@ -99,7 +99,7 @@ test('a photo is uploaded, and its key becomes the answer of its field', async (
 });
 
 test('a synced record cannot be discarded', async () => {
-  const { phone, id, reconnect, getRecord } = await createPhoneWithQueuedRecord();
+  const { phone, id, reconnectPhone, getRecord } = await createPhoneWithQueuedRecord();
   await reconnectPhone();
 
   await phone.account.projects.discardRecord(id);

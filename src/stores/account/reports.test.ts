@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { FIXED_TOKEN } from '../../../dev/inMemoryServer/auth';
 import { createTestPhone, type TestPhone } from '../../../tests/support/createTestPhone';
 import {
@@ -6,8 +8,6 @@ import {
   reachReportLimit,
 } from '../../../tests/support/reports';
 import { REPORT_DRAFT_NAME } from './reports';
-
-const DAY_MS = 86_400_000;
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -131,7 +131,7 @@ test('the sixth report is not retried before Retry-After', async () => {
   await reachReportLimit(phone);
   await queueAndSyncReport(phone);
 
-  await jest.advanceTimersByTimeAsync(DAY_MS - 60_000);
+  await jest.advanceTimersByTimeAsync(millisecondsInDay - 60_000);
 
   expect(phone.server.listRequests('POST /reports')).toHaveLength(6);
 });
@@ -141,7 +141,7 @@ test('the sixth report is sent at Retry-After', async () => {
   await reachReportLimit(phone);
   await queueAndSyncReport(phone);
 
-  await jest.advanceTimersByTimeAsync(DAY_MS);
+  await jest.advanceTimersByTimeAsync(millisecondsInDay);
 
   expect(phone.account.reports.refCodes.getState()).toHaveLength(6);
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { QueryContent } from '@/components/common/QueryContent';
+import { QueryPlaceholder } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
 import { useEditableProject } from '@/hooks/projects/useAdminProjects';
 
@@ -12,7 +12,7 @@ export function EditProjectScreen({ projectId }: { projectId: string }): ReactEl
     <ProjectEditor project={query.data} />
   ) : (
     <Screen title="Edit project" backKind="close">
-      <QueryContent query={query}>{() => null}</QueryContent>
+      <QueryPlaceholder query={query} />
     </Screen>
   );
 }

@@ -6,10 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { IconBadge } from '@/components/common/IconBadge';
 import { IconButton } from '@/components/common/IconButton';
+import { inputFrameStyles } from '@/components/common/inputFrameStyles';
 import { Touchable } from '@/components/common/Touchable';
 import { formatCount } from '@/lib/formatting';
 import type { ProjectField } from '@/lib/project';
-import { colors, radii, sizes, spacing, tones } from '@/theme';
+import { colors, sizes, spacing, tones } from '@/theme';
 
 import { FIELD_TYPE_DISPLAYS } from './fieldTypeOptions';
 
@@ -43,7 +44,13 @@ export function FieldCard({
 }: FieldCardProps): ReactElement {
   const { icon, tone } = FIELD_TYPE_DISPLAYS[field.type];
   return (
-    <View style={[styles.card, isInvalid && styles.invalid, isOpen && styles.open]}>
+    <View
+      style={[
+        inputFrameStyles.frame,
+        isInvalid && inputFrameStyles.invalid,
+        isOpen && inputFrameStyles.focused,
+      ]}
+    >
       <View style={styles.header}>
         <Touchable
           aria-label={`Edit ${field.label}`}
@@ -83,9 +90,6 @@ export function FieldCard({
 }
 
 const styles = StyleSheet.create({
-  card: { borderWidth: 2, borderColor: colors.border, borderRadius: radii.input },
-  open: { borderColor: colors.borderFocused },
-  invalid: { borderColor: tones.danger.foreground },
   header: { flexDirection: 'row', alignItems: 'center' },
   summary: {
     flex: 1,

@@ -13,7 +13,7 @@ import {
   convertToProjectField,
   createFieldDefinition,
   MAX_FIELD_COUNT,
-  placeField,
+  insertField,
   type FieldDefinition,
   type ProjectDefinition,
 } from '@/lib/projectDefinition';
@@ -53,7 +53,7 @@ export function FieldList({
     onChange(definitions.filter(({ key }) => key !== definition.key));
     toasts.showSuccess('Field removed', {
       label: 'Undo',
-      onPress: () => onChange(placeField(getValues('fields'), definition, index)),
+      onPress: () => onChange(insertField(getValues('fields'), definition, index)),
     });
   }
 
@@ -70,12 +70,12 @@ export function FieldList({
             onToggle={() =>
               onOpenKeysChange(openKeys.includes(definition.key) ? [] : [definition.key])
             }
-            onMove={(offset) => onChange(placeField(definitions, definition, index + offset))}
+            onMove={(offset) => onChange(insertField(definitions, definition, index + offset))}
           >
             <FieldSettings
               definition={definition}
               errors={errors?.[index]}
-              onChange={(edited) => onChange(placeField(definitions, edited, index))}
+              onChange={(edited) => onChange(insertField(definitions, edited, index))}
               onRemove={() => removeField(index, definition)}
             />
           </FieldCard>

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
+import { LocationCaption } from '@/components/common/LocationCaption';
 import { Tag } from '@/components/common/Tag';
 import { Touchable } from '@/components/common/Touchable';
 import { STATUS_APPEARANCES } from '@/components/reports/reportAppearance';
@@ -24,11 +24,8 @@ export function ReportQueueCard({ report }: { report: AdminReport }): ReactEleme
       <Card style={styles.card}>
         <ReportHeading report={report} />
         {description !== '' && <AppText numberOfLines={2}>{description}</AppText>}
-        <View style={styles.place}>
-          <MapPinIcon size={16} color={colors.textSecondary} />
-          <Caption numberOfLines={1} style={styles.locationName}>
-            {zoneName ?? formatCoordinates(report)}
-          </Caption>
+        <View style={styles.details}>
+          <LocationCaption text={zoneName ?? formatCoordinates(report)} numberOfLines={1} />
           {photoKeys.length > 0 && <Caption>{formatCount(photoKeys.length, 'photo')}</Caption>}
         </View>
         <View style={styles.tags}>
@@ -44,8 +41,12 @@ export function ReportQueueCard({ report }: { report: AdminReport }): ReactEleme
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
-  place: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
-  locationName: { flex: 1 },
+  details: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    alignItems: 'center',
+    gap: spacing.xxs,
+  },
   tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   code: { marginLeft: 'auto' },
 });

@@ -5,6 +5,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { IconBadge } from '@/components/common/IconBadge';
 import { Tag } from '@/components/common/Tag';
 import { Touchable } from '@/components/common/Touchable';
@@ -35,24 +36,14 @@ export const AdminZoneCard = memo(function AdminZoneCard({
       <IconBadge {...appearance} size={48} />
       <View style={styles.texts}>
         <AppText variant="cardTitle">{zone.name}</AppText>
-        {organisationName !== undefined && (
-          <AppText variant="caption" color={colors.textSecondary}>
-            {organisationName}
-          </AppText>
-        )}
-        {zone.type === 'seasonal' && (
-          <AppText variant="caption" color={colors.textSecondary}>
-            {describeSeason(zone)}
-          </AppText>
-        )}
+        {organisationName !== undefined && <Caption>{organisationName}</Caption>}
+        {zone.type === 'seasonal' && <Caption>{describeSeason(zone)}</Caption>}
         <View style={styles.tags}>
           <Tag label={ZONE_TYPE_LABELS[zone.type]} tone={appearance.tone} />
           {zone.hasSeasonEnded && (
             <Tag label="Season ended" tone="warning" icon={ClockCountdownIcon} />
           )}
-          <AppText variant="caption" color={colors.textSecondary}>
-            {describeContents(zone)}
-          </AppText>
+          <Caption>{describeContents(zone)}</Caption>
         </View>
       </View>
       <CaretRightIcon size={16} color={colors.textSecondary} />

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { UploadSimpleIcon } from 'phosphor-react-native/src/icons/UploadSimple';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 
@@ -10,7 +9,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { ListHeader } from '@/components/common/ListHeader';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
-import { TextField } from '@/components/common/TextField';
+import { SearchField } from '@/components/common/SearchField';
 import { useAdminZones } from '@/hooks/adminZones/useAdminZones';
 import { MAX_ZONE_NAME_LENGTH } from '@/lib/adminZoneForm';
 import { matchesZoneFilter, searchZones, type ZoneFilter } from '@/lib/adminZoneList';
@@ -70,13 +69,9 @@ export function AdminZonesScreen(): ReactElement {
     >
       {zones.length > 0 && (
         <ListHeader>
-          <TextField
+          <SearchField
             label="Search zones"
-            isLabelHidden
             placeholder="Search by name"
-            icon={MagnifyingGlassIcon}
-            autoCorrect={false}
-            returnKeyType="search"
             maxLength={MAX_ZONE_NAME_LENGTH}
             value={searchText}
             onChangeText={setSearchText}

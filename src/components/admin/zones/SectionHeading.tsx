@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { colors, spacing } from '@/theme';
+import { Caption } from '@/components/common/Caption';
+import { spacing } from '@/theme';
 
 export function SectionHeading({ title, hint }: { title: string; hint: string }): ReactElement {
   return (
@@ -10,9 +11,7 @@ export function SectionHeading({ title, hint }: { title: string; hint: string })
       <AppText role="heading" variant="cardTitle">
         {title}
       </AppText>
-      <AppText variant="caption" color={colors.textSecondary}>
-        {hint}
-      </AppText>
+      <Caption>{hint}</Caption>
     </View>
   );
 }

@@ -10,7 +10,7 @@ import { padBounds } from '@/lib/zoneGeometry';
 import type { MapZone } from '@/services/device/mapView';
 import { radii, spacing } from '@/theme';
 
-const MARGIN_SHARE = 0.15;
+const MARGIN_RATIO = 0.15;
 
 interface ZoneMapPreviewProps {
   title: string;
@@ -30,7 +30,7 @@ export function ZoneMapPreview({
   const [isExpanded, setIsExpanded] = useState(false);
   const mapProps = {
     accessibilityLabel: `Map of ${title}`,
-    initialBounds: padBounds(bounds, MARGIN_SHARE),
+    initialBounds: padBounds(bounds, MARGIN_RATIO),
     zones,
   };
   return (

@@ -1,9 +1,10 @@
 import * as Location from 'expo-location';
 
 import type { PositionFix } from '@/lib/coordinates';
+import type { LocationPermission } from '@/lib/permissions';
 import { colors } from '@/theme';
 
-import type { LocationPermission, LocationProvider } from '../location';
+import type { LocationProvider } from '../location';
 
 export const LOCATION_TASK_NAME = 'zone-alerts';
 

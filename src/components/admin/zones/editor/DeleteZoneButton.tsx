@@ -15,11 +15,11 @@ interface DeleteZoneButtonProps {
 
 export function DeleteZoneButton({ zone, onDeleted }: DeleteZoneButtonProps): ReactElement {
   const deletion = useDeleteZone(zone.id);
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   function openDialog(): void {
     deletion.reset();
-    setIsAsking(true);
+    setIsConfirming(true);
   }
 
   return (
@@ -30,7 +30,7 @@ export function DeleteZoneButton({ zone, onDeleted }: DeleteZoneButtonProps): Re
         color={tones.danger.foreground}
         onPress={openDialog}
       />
-      {isAsking && (
+      {isConfirming && (
         <ConfirmDialog
           title="Delete this zone?"
           message={`${zone.name} and its rules will leave everyone’s map, and its alerts will stop. This can’t be undone.`}
@@ -38,7 +38,7 @@ export function DeleteZoneButton({ zone, onDeleted }: DeleteZoneButtonProps): Re
           isDestructive
           isBusy={deletion.isPending}
           onConfirm={() => deletion.mutate(undefined, { onSuccess: onDeleted })}
-          onCancel={() => setIsAsking(false)}
+          onCancel={() => setIsConfirming(false)}
         >
           <ErrorNotice error={deletion.error} />
         </ConfirmDialog>

@@ -1,4 +1,4 @@
-import { format, parseISO } from 'date-fns';
+import { parseISO } from 'date-fns';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { RepeatIcon } from 'phosphor-react-native/src/icons/Repeat';
 import { useState, type ReactElement } from 'react';
@@ -12,7 +12,7 @@ import { SwitchRow } from '@/components/common/SwitchRow';
 import type { ZoneFormControl } from '@/hooks/adminZones/useZoneForm';
 import { useAdapters } from '@/hooks/useServices';
 import { NO_SEASON } from '@/lib/adminZoneForm';
-import { formatLongDate } from '@/lib/formatting';
+import { formatIsoDate, formatLongDate } from '@/lib/formatting';
 
 const DATE_LABELS = { start: 'First day', end: 'Last day' };
 
@@ -72,7 +72,7 @@ export function SeasonFields({ control }: { control: ZoneFormControl }): ReactEl
           value={getPickerDate(openDateName)}
           onConfirm={(date) => {
             setOpenDateName(null);
-            field.onChange({ ...season, [openDateName]: format(date, 'yyyy-MM-dd') });
+            field.onChange({ ...season, [openDateName]: formatIsoDate(date) });
           }}
           onCancel={() => setOpenDateName(null)}
         />

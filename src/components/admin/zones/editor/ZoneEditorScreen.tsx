@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { QueryContent } from '@/components/common/QueryContent';
+import { QueryPlaceholder } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
 import { useAdminZone } from '@/hooks/adminZones/useAdminZones';
 
@@ -12,7 +12,7 @@ export function ZoneEditorScreen({ zoneId }: { zoneId: string }): ReactElement {
     <ZoneForm zone={query.data} />
   ) : (
     <Screen title="Edit zone" backKind="close">
-      <QueryContent query={query}>{() => null}</QueryContent>
+      <QueryPlaceholder query={query} />
     </Screen>
   );
 }

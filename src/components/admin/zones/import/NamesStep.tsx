@@ -4,14 +4,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { OrganisationField } from '@/components/admin/OrganisationField';
-import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
 import type { ImportDraft, ZoneImport } from '@/hooks/adminZones/useZoneImport';
 import { findProperty } from '@/lib/adminZoneImport';
 import { formatCount } from '@/lib/formatting';
-import { colors } from '@/theme';
 
 import { ImportStep } from './ImportStep';
 import { PropertyRow } from './PropertyRow';
@@ -59,11 +58,7 @@ export function NamesStep({ flow, draft }: { flow: ZoneImport; draft: ImportDraf
             />
           ))}
         </View>
-        {otherCount > 0 && (
-          <AppText variant="caption" color={colors.textSecondary}>
-            {`and ${formatCount(otherCount, 'other name')}`}
-          </AppText>
-        )}
+        {otherCount > 0 && <Caption>{`and ${formatCount(otherCount, 'other name')}`}</Caption>}
       </Card>
     </ImportStep>
   );

@@ -61,7 +61,7 @@ export function PreviewStep({
   draft,
   preview: { zones, skipped },
 }: PreviewStepProps): ReactElement {
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const mapZones = useMemo(() => zones.map(convertToMapZone), [zones]);
   const bounds = useMemo(() => getOutlineBounds(zones), [zones]);
   const organisationName = useOrganisationName(draft.choices.orgId);
@@ -69,13 +69,13 @@ export function PreviewStep({
   const importCount = counts.new + counts.changed;
 
   function importZones(replaceChanged: boolean): void {
-    setIsAsking(false);
+    setIsConfirming(false);
     flow.importZones(draft, replaceChanged);
   }
 
   const importAction = {
     label: `Import ${formatCount(importCount, 'zone')}`,
-    onPress: () => (counts.changed > 0 ? setIsAsking(true) : importZones(false)),
+    onPress: () => (counts.changed > 0 ? setIsConfirming(true) : importZones(false)),
   };
   const restartAction = { label: 'Another file', onPress: () => flow.setState({ step: 'file' }) };
 
@@ -116,13 +116,13 @@ export function PreviewStep({
         tone="info"
         rows={listRows(zones, 'new')}
       />
-      {isAsking && (
+      {isConfirming && (
         <ConfirmDialog
           title={`Replace ${formatCount(counts.changed, 'boundary', 'boundaries')}?`}
           message="The file has a different boundary for a name you already use. Replacing it keeps the zone’s type, rules, season and limits. Keeping both adds a second zone."
           confirmLabel="Replace"
           onConfirm={() => importZones(true)}
-          onCancel={() => setIsAsking(false)}
+          onCancel={() => setIsConfirming(false)}
         >
           <Button label="Keep both" variant="secondary" onPress={() => importZones(false)} />
         </ConfirmDialog>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import { Illustration } from '@/components/common/Illustration';
 import { ProgressBar } from '@/components/common/ProgressBar';
@@ -18,16 +19,16 @@ const PROCESSING_LABELS: Record<ImportTransfer['purpose'], string> = {
 export function TransferProgress({
   purpose,
   fileName,
-  uploadedShare,
+  uploadProgress,
 }: ImportTransfer): ReactElement {
-  const isUploading = uploadedShare < 1;
+  const isUploading = uploadProgress < 1;
   return (
     <Card style={styles.card}>
       <View style={styles.centered}>
         <Illustration name="turtle" size={120} />
         <AppText role="heading" variant="heading" align="center">
           {isUploading
-            ? `Uploading ${Math.floor(uploadedShare * 100)}%`
+            ? `Uploading ${Math.floor(uploadProgress * 100)}%`
             : PROCESSING_LABELS[purpose]}
         </AppText>
         <AppText color={colors.textSecondary} align="center" numberOfLines={2}>
@@ -36,14 +37,14 @@ export function TransferProgress({
       </View>
       <View style={styles.indicator}>
         {isUploading ? (
-          <ProgressBar progress={uploadedShare} accessibilityLabel="Upload" />
+          <ProgressBar progress={uploadProgress} accessibilityLabel="Upload" />
         ) : (
           <ActivityIndicator aria-label="Processing" />
         )}
       </View>
-      <AppText variant="caption" color={colors.textSecondary} align="center">
+      <Caption align="center">
         {isUploading ? 'Keep the app open.' : 'A large file takes about half a minute.'}
-      </AppText>
+      </Caption>
     </Card>
   );
 }
