@@ -109,6 +109,31 @@ test('a backdated entry is scrolled into view', async ({ page, phone, getAccount
   await expect(page.getByTestId('entry-row').filter({ hasText: 'Lingcod' })).toBeInViewport();
 });
 
+test('a new oldest entry is scrolled clear of the Log button', async ({
+  page,
+  phone,
+  getAccount,
+  signIn,
+}) => {
+  const account = await getAccount();
+  await pushEntries(account, createDailyEntries(5));
+  await signIn(account);
+
+  await getButton(page, 'Log').click();
+  await chooseSpecies(page, 'Lingcod');
+  await page.getByRole('button', { name: /Today, / }).click();
+  await phone.pickDate(`${subDays(new Date(), 40).toISOString().slice(0, 10)}T12:00`);
+  await getButton(page, 'Yes, it is').click();
+  await getButton(page, /^Save /).click();
+
+  const row = page.getByTestId('entry-row').filter({ hasText: 'Lingcod' });
+  await expect(async () => {
+    const rowBox = (await row.boundingBox())!;
+    const buttonBox = (await getButton(page, 'Log').boundingBox())!;
+    expect(rowBox.y + rowBox.height).toBeLessThanOrEqual(buttonBox.y);
+  }).toPass({ timeout: 10_000 });
+});
+
 test('matching free text reaches the server for every entry with that text', async ({
   page,
   getAccount,
