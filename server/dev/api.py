@@ -49,6 +49,8 @@ def run_api() -> None:
         host=os.environ.get("API_HOST") or "127.0.0.1",
         port=int(os.environ.get("API_PORT") or 8000),
         access_log=False,
+        # Ctrl-C arrives twice under `npm run dev`, which cancels the lifespan with a traceback.
+        lifespan="off",
         timeout_graceful_shutdown=2,
     )
 
