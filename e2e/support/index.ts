@@ -46,6 +46,15 @@ interface Fixtures {
 /** Reanimated and Animated run from JavaScript, where Playwright cannot finish them early. */
 const ANIMATION_DURATION_MS = 500;
 
+async function waitForImages(page: Page): Promise<void> {
+  await page.waitForFunction(() => {
+    const images = [...document.images];
+    // A lazy image that is out of view would never complete.
+    images.forEach((image) => (image.loading = 'eager'));
+    return images.every((image) => image.complete);
+  });
+}
+
 async function findSeriousViolations(page: Page): Promise<string[]> {
   // A phone scrolls by touch, so its scroll views need no keyboard focus.
   const axe = new AxeBuilder({ page }).disableRules('scrollable-region-focusable');
@@ -116,7 +125,7 @@ export const test = base.extend<Fixtures>({
     use(async (name, page = ownPage) => {
       await page.evaluate(() => document.fonts.ready);
       await page.waitForTimeout(ANIMATION_DURATION_MS);
-      await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+      await waitForImages(page);
       await hideGeneralZoneAlert(page);
       await page.screenshot({
         path: path.join(ROOT_DIRECTORY, 'screenshots', project.name, `${name}.png`),
