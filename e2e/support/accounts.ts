@@ -8,9 +8,6 @@ import { requestSession, TEST_LOGINS } from '../../dev/testLogins';
 /** `fresh` is a new account that has finished onboarding and has no data. */
 export type Login = 'fresh' | keyof typeof TEST_LOGINS;
 
-const SIGN_IN_ATTEMPT_COUNT = 3;
-const demoTokens = new Map<string, string>();
-
 export function createEmail(): string {
   return `user-${randomUUID()}@example.org`;
 }
@@ -32,31 +29,22 @@ async function createFreshSession(apiUrl: string): Promise<SessionResponse> {
   return { token, user };
 }
 
-/** A parallel worker's request for the same email replaces the code, so a refusal is retried. */
-async function requestDemoSession(apiUrl: string, email: string): Promise<SessionResponse> {
-  for (let attempt = 1; ; attempt += 1) {
-    try {
-      return await requestSession(apiUrl, email);
-    } catch (error) {
-      if (attempt === SIGN_IN_ATTEMPT_COUNT) throw error;
-    }
+/** Runs once, before the workers: parallel requests for one email replace each other's code. */
+export async function signInTestLogins(apiUrl: string): Promise<void> {
+  for (const [login, email] of Object.entries(TEST_LOGINS)) {
+    process.env[`E2E_TOKEN_${login}`] = (await requestSession(apiUrl, email)).token;
   }
 }
 
-/** Reuses a token until a test revokes it, because requests for codes are rate-limited. */
-async function getDemoSession(apiUrl: string, email: string): Promise<SessionResponse> {
-  const token = demoTokens.get(email);
-  if (token) {
-    const response = await fetch(`${apiUrl}/me`, { headers: createAuthHeaders(token) });
-    if (response.ok) return { token, user: await response.json() };
-  }
-  const session = await requestDemoSession(apiUrl, email);
-  demoTokens.set(email, session.token);
-  return session;
+/** All tests share this session, so a test that signs out needs a `fresh` user. */
+async function getSharedSession(apiUrl: string, login: Login): Promise<SessionResponse> {
+  const token = String(process.env[`E2E_TOKEN_${login}`]);
+  const { data: user } = await axios.get<UserProfile>(`${apiUrl}/me`, {
+    headers: createAuthHeaders(token),
+  });
+  return { token, user };
 }
 
 export function getSession(apiUrl: string, login: Login): Promise<SessionResponse> {
-  return login === 'fresh'
-    ? createFreshSession(apiUrl)
-    : getDemoSession(apiUrl, TEST_LOGINS[login]);
+  return login === 'fresh' ? createFreshSession(apiUrl) : getSharedSession(apiUrl, login);
 }

@@ -16,6 +16,7 @@ import {
   PYTHON_PATH,
   SERVER_DIRECTORY,
 } from '../../dev/environment';
+import { signInTestLogins } from './accounts';
 
 type Cleanup = () => Promise<unknown>;
 
@@ -107,6 +108,7 @@ export default async function startServers(): Promise<() => Promise<void>> {
 
   try {
     process.env.API_URL = API_URL ?? (await startApi(path.join(directory, 'media'), cleanups));
+    await signInTestLogins(process.env.API_URL);
     process.env.PREVIEW_URL =
       PREVIEW_URL ?? (await startPreview(path.join(directory, 'preview'), cleanups));
   } catch (error) {
