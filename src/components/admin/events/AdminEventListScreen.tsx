@@ -35,6 +35,7 @@ export function AdminEventListScreen(): ReactElement {
   return (
     <Screen
       title="Manage events"
+      hasBackdrop
       isScrollable={false}
       footer={
         <Button

@@ -22,7 +22,7 @@ export function AttendeesScreen({ eventId }: { eventId: string }): ReactElement 
     id: String(index + 1),
   }));
   return (
-    <Screen title="Who’s coming" isScrollable={false}>
+    <Screen title="Who’s coming" hasBackdrop isScrollable={false}>
       <PagedList
         query={query}
         items={attendees}

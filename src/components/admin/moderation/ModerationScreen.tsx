@@ -35,7 +35,7 @@ export function ModerationScreen(): ReactElement {
   const items = query.data ?? [];
   const { explanation, emptyTitle, emptyMessage } = TEXTS[kind];
   return (
-    <Screen title="Moderation" isScrollable={false}>
+    <Screen title="Moderation" hasBackdrop isScrollable={false}>
       <View style={styles.section}>
         <SegmentedControl
           accessibilityLabel="Queue"

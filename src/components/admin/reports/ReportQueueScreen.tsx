@@ -32,7 +32,7 @@ export function ReportQueueScreen(): ReactElement {
     );
 
   return (
-    <Screen title="Reports" isScrollable={false}>
+    <Screen title="Reports" hasBackdrop isScrollable={false}>
       <View style={styles.filters}>
         <ChipRow>
           <Chip label="All" isSelected={status === null} onPress={() => setStatus(null)} />
